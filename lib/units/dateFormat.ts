@@ -1,0 +1,52 @@
+import { DAY_MS } from './time';
+
+type TimeInput = string | number | Date;
+
+const FORMAT_OPTIONS = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  hour: { hour: 'numeric' },
+  date: { month: 'short', day: 'numeric' },
+  weekdayDate: { weekday: 'short', month: 'short', day: 'numeric' },
+  fullDate: { year: 'numeric', month: 'short', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof FORMAT_OPTIONS;
+
+// Constructing an Intl formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats in the phone's locale, and in `timeZone` or else the phone's zone. */
+export function formatDate(time: TimeInput, style: DateStyle, timeZone?: string): string {
+  // The offset is in the key because a formatter keeps the zone that it was created in.
+  const key = `${style} ${timeZone ?? new Date().getTimezoneOffset()}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[style], timeZone });
+    formatters.set(key, formatter);
+  }
+  return formatter.format(new Date(time));
+}
+
+export function formatTime(time: TimeInput, timeZone?: string): string {
+  return formatDate(time, 'time', timeZone);
+}
+
+/** Formats an hour of the day, 0 to 24: "6 AM". */
+export function formatHourOfDay(hour: number): string {
+  return formatDate(Date.UTC(2000, 0, 1, hour), 'hour', 'UTC');
+}
+
+/** Returns "Today", "Yesterday", or the weekday and date. */
+export function formatRelativeDay(time: TimeInput, nowMs: number, timeZone?: string): string {
+  const day = formatDate(time, 'fullDate', timeZone);
+  if (day === formatDate(nowMs, 'fullDate', timeZone)) return 'Today';
+  if (day === formatDate(nowMs - DAY_MS, 'fullDate', timeZone)) return 'Yesterday';
+  return formatDate(time, 'weekdayDate', timeZone);
+}
+
+/** Formats the time alone for today, and with its date otherwise. */
+export function formatRecentTime(time: TimeInput, nowMs: number, timeZone?: string): string {
+  const isToday = formatRelativeDay(time, nowMs, timeZone) === 'Today';
+  const clockTime = formatTime(time, timeZone);
+  return isToday ? clockTime : `${formatDate(time, 'date', timeZone)}, ${clockTime}`;
+}
