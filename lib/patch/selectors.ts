@@ -1,0 +1,67 @@
+import type { Device } from '../api/types';
+import { getBasalStatus, type BasalStatus } from '../dosing/basalTimeline';
+import { calculateInsulinOnBoard } from '../dosing/insulinOnBoard';
+import { PATCH_LIFETIME_MS } from '../dosing/limits';
+import { MINUTE_MS } from '../units/time';
+import type { PatchState } from './types';
+
+const MINUTES_PER_DAY = 24 * 60;
+const UTC_OFFSET_STEP_MIN = 15;
+const MIN_UTC_OFFSET_MIN = -720;
+const MAX_UTC_OFFSET_MIN = 840;
+
+type PatchClock = Pick<PatchState, 'phoneClockLeadMs'>;
+
+/** Returns the estimated time on the patch's clock, which times delivery records and countdowns. */
+export function selectPatchNowMs(state: PatchClock, nowMs: number): number {
+  return nowMs - state.phoneClockLeadMs;
+}
+
+/** Only a time that the patch has reported counts, so no change of the phone's clock adds to it. */
+export function selectDosingNowMs(state: PatchState, nowMs: number): number {
+  return Math.min(nowMs, state.patchTimeMs ?? nowMs);
+}
+
+export function selectInsulinOnBoard(state: PatchState, nowMs: number): number {
+  const dosingNow = new Date(selectDosingNowMs(state, nowMs));
+  return calculateInsulinOnBoard(state.recentBoluses, dosingNow, state.settings.insulinActionHours);
+}
+
+/** Returns the paired patch's delivery. Compare its times with `selectPatchNowMs`. */
+export function selectBasalStatus(
+  state: PatchClock & Pick<PatchState, 'patch' | 'basalEvents'>,
+  nowMs: number,
+): BasalStatus {
+  const patchEvents = state.basalEvents.filter((event) => event.deviceId === state.patch?.id);
+  return getBasalStatus(patchEvents, selectPatchNowMs(state, nowMs));
+}
+
+export function getActivatedAtMs(patch: Pick<Device, 'activatedAt' | 'pairedAt'>): number {
+  return Date.parse(patch.activatedAt ?? patch.pairedAt);
+}
+
+export function getExpiresAtMs(patch: Pick<Device, 'activatedAt' | 'pairedAt'>): number {
+  return getActivatedAtMs(patch) + PATCH_LIFETIME_MS;
+}
+
+/**
+ * Returns the offset at which the patch shows the phone's time of day. It includes a change of the
+ * phone's clock, because some travellers move the clock and keep the time zone.
+ */
+export function selectExpectedUtcOffsetMin(state: PatchClock, phoneUtcOffsetMin: number): number {
+  const leadStepCount = Math.round(state.phoneClockLeadMs / (UTC_OFFSET_STEP_MIN * MINUTE_MS));
+  const offsetMin = (phoneUtcOffsetMin + leadStepCount * UTC_OFFSET_STEP_MIN) % MINUTES_PER_DAY;
+  if (offsetMin < MIN_UTC_OFFSET_MIN) return offsetMin + MINUTES_PER_DAY;
+  return offsetMin > MAX_UTC_OFFSET_MIN ? offsetMin - MINUTES_PER_DAY : offsetMin;
+}
+
+/** Returns how many minutes the phone's time of day is ahead of the patch's; 0 needs no update. */
+export function selectPatchTimeOffsetMin(
+  state: PatchState,
+  nowMs: number,
+  phoneUtcOffsetMin: number,
+): number {
+  const { program, stop } = selectBasalStatus(state, nowMs);
+  if (!program || (stop && stop.reason !== 'user')) return 0;
+  return selectExpectedUtcOffsetMin(state, phoneUtcOffsetMin) - program.utcOffsetMin;
+}
