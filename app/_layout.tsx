@@ -1,0 +1,38 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { useAppState, useServices } from '../components/hooks/useServices';
+import { RootNavigator } from '../components/shell/RootNavigator';
+import { FailureScreen, LaunchScreen } from '../components/shell/StartupScreens';
+import { useAppFonts } from '../components/shell/useAppFonts';
+import { SnackbarHost } from '../components/ui/Snackbar';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <FailureScreen title="This screen couldn’t be shown" onRetry={() => void retry()} />;
+}
+
+export default function RootLayout() {
+  const { account } = useServices();
+  const status = useAppState((state) => state.status);
+  const areFontsReady = useAppFonts();
+
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
+  if (!areFontsReady || status === 'starting') return <LaunchScreen />;
+  if (status === 'failed') {
+    return <FailureScreen title="Kindose couldn’t start" onRetry={() => void account.start()} />;
+  }
+  return (
+    <>
+      <StatusBar style="auto" />
+      <RootNavigator />
+      <SnackbarHost />
+    </>
+  );
+}
