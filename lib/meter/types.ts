@@ -9,6 +9,8 @@ export type MeterConnectionStatus = 'waiting' | 'connected' | 'unavailable';
 export interface MeterState {
   /** The meter that is paired with this phone. `lastSeenAt` is its last download. */
   meter: Device | null;
+  /** The name that the meter advertised when it was paired. */
+  meterName: string | null;
   /** `unavailable` while Bluetooth is off or not permitted, or no meter is paired. */
   connectionStatus: MeterConnectionStatus;
   /** How far the meter's clock ran behind the phone's at the last download; null without a clock. */
