@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../lib/theme/metrics';
+import { useAccount } from '../hooks/useServices';
+import { MessageCard } from '../ui/States';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/useColors';
+
+/** What a guardian without an active share sees in place of a wearer's data. */
+export function NoShareCard() {
+  const { email } = useAccount();
+  const colors = useColors();
+  return (
+    <MessageCard
+      icon="people"
+      title="No one shares with you yet"
+      message="Ask the person who wears the patch to open More, then Sharing, and invite this email:"
+    >
+      <View style={[styles.email, { backgroundColor: colors.brandTint }]}>
+        <Text weight="bold" color="brand" align="center" selectable>
+          {email}
+        </Text>
+      </View>
+    </MessageCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  email: { padding: spacing.sm, borderRadius: radius.field },
+});

@@ -1,0 +1,44 @@
+import { groupRecords, toTableRecords, type RecordSet } from '../api/recordSet';
+import type { Alert, Device, WearerStatus } from '../api/types';
+import { DEFAULT_SETTINGS } from '../units/defaultSettings';
+import { isStale } from '../units/time';
+
+/** A `WearerStatus` with its records grouped. */
+export interface WearerSnapshot {
+  id: string;
+  name: string;
+  lastSyncAt: string | null;
+  alerts: Alert[];
+  records: RecordSet;
+  settings: typeof DEFAULT_SETTINGS;
+  /** Null before the first patch and after a removal. */
+  patch: Device | null;
+}
+
+export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
+  const records = groupRecords(toTableRecords(status.records));
+  const patches = records.devices.filter(
+    ({ kind, state }) => kind === 'patch' && state !== 'removed',
+  );
+  return {
+    id: status.id,
+    name: status.displayName,
+    lastSyncAt: status.lastSyncAt,
+    alerts: status.alerts,
+    records,
+    settings: records.settings ?? DEFAULT_SETTINGS,
+    patch: patches.at(-1) ?? null,
+  };
+}
+
+/** Returns the device that has been silent for over 15 minutes, and when it was last heard. */
+export function findSilentDevice(
+  { lastSyncAt, patch }: WearerSnapshot,
+  nowMs: number,
+): { kind: 'phone' | 'patch'; lastHeardAt: string } | null {
+  if (lastSyncAt && isStale(lastSyncAt, nowMs)) return { kind: 'phone', lastHeardAt: lastSyncAt };
+  if (patch?.lastSeenAt && isStale(patch.lastSeenAt, nowMs)) {
+    return { kind: 'patch', lastHeardAt: patch.lastSeenAt };
+  }
+  return null;
+}
