@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from '../platform/serialQueue';
+import type { Unsubscribe } from '../platform/types';
 import { runConnectionLoop, runPairing, type MeterDependencies } from './meterConnection';
 import { readPairedMeter, removeMeters } from './meterRecords';
 import type { MeterService, MeterState } from './types';
@@ -17,6 +18,7 @@ export async function startMeterService(dependencies: MeterDependencies): Promis
   const enqueue = createSerialQueue();
   let loop: { controller: AbortController; finished: Promise<void> } | null = null;
   let pairingController: AbortController | null = null;
+  let unsubscribeFromBluetooth: Unsubscribe | null = null;
   let isBluetoothOn = false;
   let isStopped = false;
 
@@ -26,6 +28,13 @@ export async function startMeterService(dependencies: MeterDependencies): Promis
       meter: paired?.device ?? null,
       meterName: paired?.name ?? null,
       clockSkewMs: paired?.clockSkewMs ?? null,
+    });
+    // On iOS the first use of Bluetooth opens the system's prompt, so it waits for a paired meter.
+    if (!paired || isStopped) return;
+    unsubscribeFromBluetooth ??= adapters.bluetooth.subscribeToState((bluetoothState) => {
+      void runDisconnected(async () => {
+        isBluetoothOn = bluetoothState === 'on';
+      });
     });
   }
 
@@ -71,11 +80,6 @@ export async function startMeterService(dependencies: MeterDependencies): Promis
     if (!changedTables.has('devices')) return;
     loadMeter().catch((error) => adapters.logger.logError('loading the meter failed', error));
   });
-  const unsubscribeFromBluetooth = adapters.bluetooth.subscribeToState((bluetoothState) => {
-    void runDisconnected(async () => {
-      isBluetoothOn = bluetoothState === 'on';
-    });
-  });
 
   return {
     state,
@@ -87,12 +91,11 @@ export async function startMeterService(dependencies: MeterDependencies): Promis
     },
     forgetMeter: () => changePairing(() => records.transact(removeMeters)),
     stop() {
-      unsubscribeFromBluetooth();
+      isStopped = true;
+      unsubscribeFromBluetooth?.();
       unsubscribeFromRecords();
       pairingController?.abort();
-      return runDisconnected(async () => {
-        isStopped = true;
-      });
+      return runDisconnected(async () => undefined);
     },
   };
 }

@@ -1,0 +1,1 @@
+export { MeterPairingScreen as default } from '../../components/meter/MeterPairingScreen';
