@@ -1,10 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import type { GlucoseUnit, WearerStatus } from '../../lib/api/types';
 import { readWearers, WEARERS_QUERY_KEY } from '../../lib/sharing/readWearers';
+import { MINUTE_MS } from '../../lib/units/time';
 import { useServices } from '../hooks/useServices';
-import { useLiveQuery } from '../sharing/useLiveQuery';
 import { usePreferences } from './usePreferences';
 
 export interface WearerSelection {
@@ -25,7 +25,12 @@ export function selectWearer(wearerId: string): void {
 /** For a guardian's screens. Home, History and Trends share one selection. */
 export function useSelectedWearer(): WearerSelection {
   const { api, queryClient } = useServices();
-  const query = useLiveQuery(WEARERS_QUERY_KEY, (signal) => readWearers(api, queryClient, signal));
+  const query = useQuery({
+    queryKey: WEARERS_QUERY_KEY,
+    queryFn: ({ signal }) => readWearers(api, queryClient, signal),
+    // An open socket can still miss an event, when the server's Redis is down.
+    refetchInterval: MINUTE_MS,
+  });
   const preferences = usePreferences();
   const selectedId = useSelectedWearerId();
 

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { invalidateApiQueries } from '../../lib/api/invalidateQueries';
 import type { Share } from '../../lib/api/types';
 import { useAccount, useServices } from '../hooks/useServices';
-import { useLiveQuery } from './useLiveQuery';
 
 /** The account's pending and active shares, and those that the other side ended lately. */
 export function useShares() {
   const { api } = useServices();
-  return useLiveQuery(['shares'], api.listShares);
+  return useQuery({ queryKey: ['shares'], queryFn: ({ signal }) => api.listShares(signal) });
 }
 
 /** Changes a share, and settles once the lists show the change. */
@@ -20,7 +19,6 @@ export function useShareMutation<Input = void>(
   const { role } = useAccount();
   return useMutation({
     mutationFn: changeShare,
-    networkMode: 'always',
     onSuccess: async (share) => {
       const hasLostAccess = role === 'guardian' && share.state === 'revoked';
       await invalidateApiQueries(queryClient, { type: hasLostAccess ? 'share_revoked' : 'shares' });
