@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { AlarmOverlay } from '../components/alarms/AlarmOverlay';
 import { useAppState, useServices } from '../components/hooks/useServices';
 import { RootNavigator } from '../components/shell/RootNavigator';
 import { FailureScreen, LaunchScreen } from '../components/shell/StartupScreens';
@@ -33,6 +34,7 @@ export default function RootLayout() {
       <StatusBar style="auto" />
       <RootNavigator />
       <SnackbarHost />
+      <AlarmOverlay />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { AlertCheckScreen as default } from '../components/alarms/AlertCheckScreen';

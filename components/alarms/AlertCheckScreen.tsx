@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { BluetoothState } from '../../lib/platform/types';
+import { groupShares } from '../../lib/sharing/shares';
+import { useBluetoothState } from '../devices/useBluetoothState';
+import { useAccount, useAppState, usePermissions, useServices } from '../hooks/useServices';
+import { useShares } from '../sharing/useShares';
+import { Screen } from '../ui/Screen';
+import { QueryContent } from '../ui/States';
+import { AlertCheckList } from './AlertCheckList';
+import { evaluateAlertChecks } from './alertChecks';
+import { GuardianReachability } from './GuardianReachability';
+import { GuardianTestCard, WearerTestCard } from './TestAlertCards';
+
+interface PhoneChecksProps {
+  bluetoothState: BluetoothState | null;
+  isPushRegistered: boolean | null;
+}
+
+function PhoneChecks(roleConditions: PhoneChecksProps) {
+  const { lifecycle, notifications } = useServices().adapters;
+  const notificationPermission = usePermissions().statuses.notifications;
+  const isOnline = useAppState((state) => state.isOnline);
+  const isSignInRequired = useAppState((state) => state.isSignInRequired);
+  const capabilities = useQuery({
+    queryKey: ['alertCapabilities', notificationPermission],
+    queryFn: () => notifications.getAlertCapabilities(),
+    gcTime: 0,
+  });
+  const { refetch } = capabilities;
+
+  // The settings change outside the app.
+  useEffect(
+    () => lifecycle.subscribe((isInForeground) => isInForeground && void refetch()),
+    [lifecycle, refetch],
+  );
+
+  const conditions = { notificationPermission, isOnline, isSignInRequired, ...roleConditions };
+  return (
+    <QueryContent
+      query={capabilities}
+      errorTitle="Couldn’t read your phone’s settings"
+      errorMessage="You can still run the test below."
+    >
+      {(data) => <AlertCheckList checks={evaluateAlertChecks({ ...data, ...conditions })} />}
+    </QueryContent>
+  );
+}
+
+function WearerAlertCheck() {
+  return (
+    <>
+      <PhoneChecks bluetoothState={useBluetoothState()} isPushRegistered={null} />
+      <WearerTestCard />
+      <GuardianReachability />
+    </>
+  );
+}
+
+function GuardianAlertCheck() {
+  const [activeShare] = groupShares(useShares().data ?? []).active;
+  return (
+    <>
+      <PhoneChecks
+        bluetoothState={null}
+        isPushRegistered={activeShare?.isGuardianReachable ?? null}
+      />
+      <GuardianTestCard />
+    </>
+  );
+}
+
+export function AlertCheckScreen() {
+  const { role } = useAccount();
+  return (
+    <Screen title="Alert check">
+      {role === 'wearer' ? <WearerAlertCheck /> : <GuardianAlertCheck />}
+    </Screen>
+  );
+}
