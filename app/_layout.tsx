@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
 import { AlarmOverlay } from '../components/alarms/AlarmOverlay';
+import { DangerSignal } from '../components/guardian/DangerSignal';
 import { useAppState, useServices } from '../components/hooks/useServices';
 import { RootNavigator } from '../components/shell/RootNavigator';
 import { FailureScreen, LaunchScreen } from '../components/shell/StartupScreens';
@@ -19,6 +20,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   const { account } = useServices();
   const status = useAppState((state) => state.status);
+  const isGuardian = useAppState((state) => state.account?.role === 'guardian');
   const areFontsReady = useAppFonts();
 
   useEffect(() => {
@@ -35,6 +37,7 @@ export default function RootLayout() {
       <RootNavigator />
       <SnackbarHost />
       <AlarmOverlay />
+      {status === 'signedIn' && isGuardian && <DangerSignal />}
     </>
   );
 }

@@ -2,18 +2,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../lib/theme/metrics';
 import { useAccount } from '../hooks/useServices';
+import type { IconName } from '../ui/Icon';
 import { MessageCard } from '../ui/States';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 
 /** What a guardian without an active share sees in place of a wearer's data. */
 export function NoShareCard() {
+  return <RequestShareCard icon="people" title="No one shares with you yet" />;
+}
+
+/** Explains how to ask for an invite. */
+export function RequestShareCard({ icon, title }: { icon: IconName; title: string }) {
   const { email } = useAccount();
   const colors = useColors();
   return (
     <MessageCard
-      icon="people"
-      title="No one shares with you yet"
+      icon={icon}
+      title={title}
       message="Ask the person who wears the patch to open More, then Sharing, and invite this email:"
     >
       <View style={[styles.email, { backgroundColor: colors.brandTint }]}>

@@ -6,6 +6,13 @@ import { groupShares } from './shares';
 const TEST_NOTICE_DURATION_MS = HOUR_MS;
 const ENDED_NOTICE_DURATION_MS = DAY_MS;
 
+export function findRecentTestAlert(alerts: readonly Alert[], nowMs: number): Alert | undefined {
+  return alerts.find(
+    ({ kind, createdAt }) =>
+      kind === 'test' && nowMs - Date.parse(createdAt) < TEST_NOTICE_DURATION_MS,
+  );
+}
+
 /** Returns the open no-data alert and the recent test that this guardian has not opened. */
 export function findUnseenNotices(
   { alerts }: Pick<WearerStatus, 'alerts'>,
@@ -13,10 +20,7 @@ export function findUnseenNotices(
   nowMs: number,
 ): { noData: Alert | null; test: Alert | null } {
   const noData = alerts.find(({ kind, closedAt }) => kind === 'no_data' && !closedAt);
-  const test = alerts.find(
-    ({ kind, createdAt }) =>
-      kind === 'test' && nowMs - Date.parse(createdAt) < TEST_NOTICE_DURATION_MS,
-  );
+  const test = findRecentTestAlert(alerts, nowMs);
   return {
     noData: noData && !hasSeen(noData, guardianId) ? noData : null,
     test: test && !hasSeen(test, guardianId) ? test : null,

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { mailCodeSchema } from '../../lib/account/inputRules';
+import { describeError, hasErrorCode } from '../../lib/api/apiError';
+import type { Share } from '../../lib/api/types';
+import { isInviteExpired, MAX_SHARE_COUNT } from '../../lib/sharing/shares';
+import { useNowMs } from '../hooks/useNowMs';
+import { useServices } from '../hooks/useServices';
+import { useShareMutation } from '../sharing/useShares';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FieldMessage } from '../ui/FieldMessage';
+import { FormTextField } from '../ui/FormTextField';
+import { Row } from '../ui/Row';
+
+interface InviteCardProps {
+  share: Share;
+  /** From the mail's link. */
+  initialCode: string;
+  isAtWearerLimit: boolean;
+  onAccepted: (share: Share) => void;
+  onDecline: (share: Share) => void;
+}
+
+const acceptSchema = z.object({ inviteCode: mailCodeSchema });
+
+export function InviteCard({
+  share,
+  initialCode,
+  isAtWearerLimit,
+  onAccepted,
+  onDecline,
+}: InviteCardProps) {
+  const { api } = useServices();
+  const { wearerName } = share;
+  const isExpired = isInviteExpired(share, useNowMs());
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(acceptSchema),
+    defaultValues: { inviteCode: initialCode },
+  });
+  const accept = useShareMutation(
+    (inviteCode: string) => api.acceptShare(share.id, inviteCode),
+    onAccepted,
+  );
+
+  function showError(error: unknown) {
+    const message = hasErrorCode(error, 'code_expired')
+      ? `That code no longer works. Ask ${wearerName} to resend the invite.`
+      : describeError(error);
+    setError('inviteCode', { message });
+  }
+  const submit = handleSubmit(({ inviteCode }) => {
+    if (!accept.isPending) accept.mutate(inviteCode, { onError: showError });
+  });
+
+  return (
+    <Card role="region" aria-label={`Invite from ${wearerName}`}>
+      <Row
+        leading={<Avatar name={wearerName} tone={isExpired ? 'warning' : 'brand'} />}
+        title={`${wearerName} invited you`}
+        detail={
+          isExpired
+            ? `The code has expired. Ask ${wearerName} to resend the invite.`
+            : 'You’ll see their glucose and insulin, and get their danger alerts.'
+        }
+        detailColor={isExpired ? 'warning' : 'secondary'}
+      />
+      {!isExpired && (
+        <>
+          <FormTextField
+            control={control}
+            name="inviteCode"
+            label="Invite code"
+            hint={`It’s in the email sent to ${share.inviteEmail}.`}
+            autoCapitalize="characters"
+            autoComplete="one-time-code"
+            returnKeyType="done"
+            onSubmitEditing={() => void submit()}
+          />
+          <Button
+            label="Accept"
+            isDisabled={isAtWearerLimit}
+            isBusy={accept.isPending}
+            onPress={() => void submit()}
+          />
+          {isAtWearerLimit && (
+            <FieldMessage
+              hint={`You follow ${MAX_SHARE_COUNT} people, the most you can. Stop following one to accept.`}
+              isCentered
+            />
+          )}
+        </>
+      )}
+      <Button label="Decline" variant="dangerLink" onPress={() => onDecline(share)} />
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { emailSchema } from '../../lib/account/inputRules';
+import { describeError } from '../../lib/api/apiError';
+import { useServices } from '../hooks/useServices';
+import { Button } from '../ui/Button';
+import { Card, RowGroup } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { closeScreen } from '../ui/ScreenHeader';
+import { SectionHeader } from '../ui/SectionHeader';
+import { showSnackbar } from '../ui/Snackbar';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
+import { ContactPickerButton } from './ContactPickerButton';
+import { useShareMutation } from './useShares';
+
+const inviteSchema = z.object({ email: emailSchema });
+
+export function InviteScreen() {
+  const { api } = useServices();
+  const { email: initialEmail = '' } = useLocalSearchParams<{ email?: string }>();
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(inviteSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const { allowLeaving, discardDialog } = useDiscardGuard(formState.isDirty);
+  const invite = useShareMutation(api.createShare, ({ inviteEmail }) => {
+    showSnackbar(`Invite sent to ${inviteEmail}`);
+    allowLeaving();
+    closeScreen();
+  });
+
+  const submit = handleSubmit(({ email }) => {
+    if (invite.isPending) return;
+    invite.mutate(email, {
+      onError: (error) => setError('email', { message: describeError(error) }),
+    });
+  });
+
+  return (
+    <Screen
+      title="Invite a guardian"
+      navigation="close"
+      footer={
+        <Button
+          label="Send invite"
+          icon="paper-plane"
+          isBusy={invite.isPending}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="email"
+          label="Guardian’s email"
+          hint="We email them a code. They need a guardian account with this address."
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          returnKeyType="send"
+          onSubmitEditing={() => void submit()}
+        />
+        <ContactPickerButton
+          onPickEmail={(email) =>
+            setValue('email', email, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </Card>
+      <SectionHeader title="Once they accept" />
+      <RowGroup>
+        <Row
+          icon="eye"
+          title="They see your records"
+          detail="Glucose, insulin, carbs and exercise, past ones too"
+        />
+        <Row
+          icon="notifications"
+          tone="danger"
+          title="They get your danger alerts"
+          detail="Lows, highs and stopped insulin"
+        />
+        <Row
+          icon="lock-closed"
+          tone="exercise"
+          title="You stay in control"
+          detail="They can’t dose, and you can revoke at any time"
+        />
+      </RowGroup>
+      {discardDialog}
+    </Screen>
+  );
+}
