@@ -1,0 +1,3 @@
+import { AboutScreen } from '../components/more/AboutScreen';
+
+export default AboutScreen;

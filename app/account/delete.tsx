@@ -1,0 +1,3 @@
+import { DeleteAccountScreen } from '../../components/account/DeleteAccountScreen';
+
+export default DeleteAccountScreen;

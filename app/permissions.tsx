@@ -1,0 +1,3 @@
+import { PermissionsScreen } from '../components/account/PermissionsScreen';
+
+export default PermissionsScreen;

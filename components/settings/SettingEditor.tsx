@@ -1,0 +1,124 @@
+import { useState } from 'react';
+
+import {
+  formatSetting,
+  formatSettingValue,
+  getSettingUnitLabel,
+  isMaximumRaised,
+  parseSetting,
+  type SettingName,
+} from '../../lib/account/settingValues';
+import type { Settings } from '../../lib/api/types';
+import { checkMaxBasal } from '../../lib/dosing/settingsRules';
+import { selectBasalStatus, selectPatchNowMs } from '../../lib/patch/selectors';
+import type { PatchState } from '../../lib/patch/types';
+import { useServices, useWearer } from '../hooks/useServices';
+import { Button } from '../ui/Button';
+import { ConfirmDialog, Dialog } from '../ui/Dialog';
+import { showSnackbar } from '../ui/Snackbar';
+import { TextField } from '../ui/TextField';
+import { SETTING_TEXTS } from './settingTexts';
+import { SAVE_ERROR_TEXT, useSaveSettings } from './useSaveSettings';
+
+interface SettingEditorProps {
+  name: SettingName;
+  settings: Settings;
+  onClose: () => void;
+}
+
+/** Returns the user's text for why the patch's delivery rules out `maxBasal`, or null. */
+function checkAgainstDelivery(maxBasal: number, patchState: PatchState, nowMs: number) {
+  const pendingType = patchState.pendingCommand?.type;
+  const isBasalChanging = pendingType === 'set_basal' || pendingType === 'temp_basal';
+  if (isBasalChanging && maxBasal < patchState.settings.maxBasal) {
+    return 'Your patch hasn’t confirmed the last basal change yet. Wait until it does.';
+  }
+  const basalStatus = selectBasalStatus(patchState, nowMs);
+  return checkMaxBasal(maxBasal, basalStatus, selectPatchNowMs(patchState, nowMs));
+}
+
+/** Edits one setting, so that no other can change by accident. */
+export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
+  const { clock } = useServices().adapters;
+  const { patch } = useWearer();
+  const save = useSaveSettings();
+  const { unit, [name]: storedValue } = settings;
+  const { label, description } = SETTING_TEXTS[name];
+  const initialText = storedValue === null ? '' : formatSettingValue(name, storedValue, unit);
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const [raisedValue, setRaisedValue] = useState<number | null>(null);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  function saveValue(value: number) {
+    const onSuccess = () => {
+      showSnackbar(`${label} set to ${formatSetting(name, value, unit)}`);
+      onClose();
+    };
+    save.mutate({ [name]: value }, { onSuccess });
+  }
+
+  function submitText() {
+    const result = parseSetting(name, text, unit, storedValue);
+    if (!result.isValid) return setError(result.message);
+    const { value } = result;
+    if (value === storedValue) return onClose();
+    const deliveryError =
+      name === 'maxBasal' && checkAgainstDelivery(value, patch.state.getState(), clock.getTimeMs());
+    if (deliveryError) setError(deliveryError);
+    else if (isMaximumRaised(name, value, storedValue)) setRaisedValue(value);
+    else saveValue(value);
+  }
+
+  if (raisedValue !== null) {
+    const newText = formatSetting(name, raisedValue, unit);
+    return (
+      <ConfirmDialog
+        title={`Raise your ${label.toLowerCase()}?`}
+        message={`From ${initialText} to ${newText}. This limit protects you from too much insulin. Raise it only as your care team advises.`}
+        confirmLabel={`Raise to ${newText}`}
+        cancelLabel="Go back"
+        isBusy={save.isPending}
+        error={save.isError ? SAVE_ERROR_TEXT : null}
+        onConfirm={() => saveValue(raisedValue)}
+        onDismiss={() => setRaisedValue(null)}
+      />
+    );
+  }
+  if (isDiscarding) {
+    return (
+      <ConfirmDialog
+        title="Discard your change?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onDismiss={() => setIsDiscarding(false)}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title={label}
+      message={description}
+      onDismiss={() => (text === initialText ? onClose() : setIsDiscarding(true))}
+    >
+      <TextField
+        label="New value"
+        unit={getSettingUnitLabel(name, unit)}
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+        value={text}
+        error={error ?? (save.isError ? SAVE_ERROR_TEXT : null)}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setError(null);
+        }}
+        onSubmitEditing={submitText}
+      />
+      <Button label="Save" isBusy={save.isPending} onPress={submitText} />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Dialog>
+  );
+}
