@@ -14,7 +14,7 @@ paths:
       summary: Reports that the process runs.
       security: []
       responses:
-        '204': { description: "The process runs." }
+        '204': { description: 'The process runs.' }
         default: { $ref: '#/components/responses/Problem' }
   /ready:
     get:
@@ -22,7 +22,7 @@ paths:
       summary: Reports whether the instance can serve requests.
       security: []
       responses:
-        '204': { description: "The instance can serve requests." }
+        '204': { description: 'The instance can serve requests.' }
         default: { $ref: '#/components/responses/Problem' }
   /auth/signup:
     post:
@@ -61,7 +61,7 @@ paths:
       operationId: logOut
       summary: Ends the login and removes its push token.
       responses:
-        '204': { description: "The login has ended." }
+        '204': { description: 'The login has ended.' }
         default: { $ref: '#/components/responses/Problem' }
   /auth/password-reset:
     post:
@@ -77,7 +77,7 @@ paths:
               required: [email]
               properties: { email: { type: string } }
       responses:
-        '204': { description: "The request is accepted." }
+        '204': { description: 'The request is accepted.' }
         default: { $ref: '#/components/responses/Problem' }
   /auth/password-reset/confirm:
     post:
@@ -96,7 +96,7 @@ paths:
                 resetCode: { $ref: '#/components/schemas/MailCode' }
                 password: { type: string }
       responses:
-        '204': { description: "The password is set." }
+        '204': { description: 'The password is set.' }
         default: { $ref: '#/components/responses/Problem' }
   /account:
     get:
@@ -111,7 +111,7 @@ paths:
       operationId: deleteAccount
       summary: Deletes the account and every row that belongs to it.
       responses:
-        '204': { description: "The account is deleted." }
+        '204': { description: 'The account is deleted.' }
         default: { $ref: '#/components/responses/Problem' }
   /account/password:
     post:
@@ -129,7 +129,7 @@ paths:
                 currentPassword: { type: string }
                 newPassword: { type: string }
       responses:
-        '204': { description: "The password is changed." }
+        '204': { description: 'The password is changed.' }
         default: { $ref: '#/components/responses/Problem' }
   /account/preferences:
     get:
@@ -156,13 +156,13 @@ paths:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PushToken' } } }
       responses:
-        '204': { description: "The token is registered." }
+        '204': { description: 'The token is registered.' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: removePushToken
       summary: Removes this login's push token, when notifications are turned off.
       responses:
-        '204': { description: "The login has no push token." }
+        '204': { description: 'The login has no push token.' }
         default: { $ref: '#/components/responses/Problem' }
   /sync:
     post:
@@ -180,6 +180,10 @@ paths:
               type: object
               required: [records]
               properties:
+                sentAt:
+                  type: string
+                  format: date-time
+                  description: The phone's clock at upload, from which the server corrects the age of alarms.
                 records: { type: array, items: { $ref: '#/components/schemas/RecordEnvelope' } }
       responses:
         '200':
@@ -249,13 +253,13 @@ paths:
       operationId: acknowledgeAlarm
       summary: Sets `ackAt` once for the wearer; records "I'm on it" for a guardian.
       responses:
-        '204': { description: "The acknowledgement is stored." }
+        '204': { description: 'The acknowledgement is stored.' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: withdrawAlarmResponse
       summary: Withdraws a guardian's "I'm on it".
       responses:
-        '204': { description: "The guardian has no response on this alarm." }
+        '204': { description: 'The guardian has no response on this alarm.' }
         default: { $ref: '#/components/responses/Problem' }
   /alerts/{id}/seen:
     post:
@@ -263,7 +267,7 @@ paths:
       summary: Records that the guardian has opened the alert, which ends a no-data alert's repeats.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
-        '204': { description: "The alert is marked." }
+        '204': { description: 'The alert is marked.' }
         default: { $ref: '#/components/responses/Problem' }
   /test-alerts:
     post:
@@ -278,7 +282,7 @@ paths:
               required: [delaySec]
               properties: { delaySec: { type: integer, minimum: 0, maximum: 60 } }
       responses:
-        '204': { description: "The test alert is scheduled." }
+        '204': { description: 'The test alert is scheduled.' }
         default: { $ref: '#/components/responses/Problem' }
   /shares:
     get:
@@ -359,7 +363,7 @@ paths:
         when the token is invalid or its login ends.
       security: []
       responses:
-        '101': { description: "The connection is upgraded." }
+        '101': { description: 'The connection is upgraded.' }
         default: { $ref: '#/components/responses/Problem' }
 components:
   securitySchemes:
@@ -378,7 +382,8 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Share' } } }
     GuardianPreferences:
       description: The preferences.
-      content: { application/json: { schema: { $ref: '#/components/schemas/GuardianPreferences' } } }
+      content:
+        { application/json: { schema: { $ref: '#/components/schemas/GuardianPreferences' } } }
   schemas:
     Problem:
       type: object
@@ -387,7 +392,8 @@ components:
         title: { type: string }
         status: { type: integer }
         code: { $ref: '#/components/schemas/ProblemCode' }
-        detail: { type: string, description: "Technical English; clients choose their text by `code`." }
+        detail:
+          { type: string, description: 'Technical English; clients choose their text by `code`.' }
     ProblemCode:
       type: string
       enum:
@@ -438,11 +444,11 @@ components:
       type: object
       required: [email, password, role, displayName]
       properties:
-        email: { type: string, description: "Trimmed and compared without case." }
-        password: { type: string, description: "From 10 characters to 72 bytes." }
+        email: { type: string, description: 'Trimmed and compared without case.' }
+        password: { type: string, description: 'From 10 characters to 72 bytes.' }
         role: { $ref: '#/components/schemas/Role' }
-        displayName: { type: string, description: "From 1 to 60 characters after trimming." }
-        deviceInstallId: { type: string, maxLength: 100 }
+        displayName: { type: string, description: 'From 1 to 60 characters after trimming.' }
+        deviceInstallId: { type: string, maxLength: 100, pattern: '^[ -~]*$' }
     LogInRequest:
       type: object
       required: [email, password]
@@ -456,6 +462,7 @@ components:
         deviceInstallId:
           type: string
           maxLength: 100
+          pattern: '^[ -~]*$'
           description: Logins without it count as one install.
         replacePhone: { type: boolean }
     GuardianPreferences:
@@ -463,13 +470,13 @@ components:
       required: [unit, noDataIntervalMin]
       properties:
         unit: { $ref: '#/components/schemas/GlucoseUnit' }
-        noDataIntervalMin: { type: integer, enum: [0, 15, 30, 60], description: "0 is off." }
+        noDataIntervalMin: { type: integer, enum: [0, 15, 30, 60], description: '0 is off.' }
     PushToken:
       type: object
       required: [deviceInstallId, token, platform]
       properties:
-        deviceInstallId: { type: string, minLength: 1, maxLength: 100 }
-        token: { type: string, minLength: 1, maxLength: 4096 }
+        deviceInstallId: { type: string, minLength: 1, maxLength: 100, pattern: '^[ -~]*$' }
+        token: { type: string, minLength: 1, maxLength: 4096, pattern: '^[ -~]*$' }
         platform: { type: string, enum: [ios, android] }
     PushData:
       type: object
@@ -492,7 +499,19 @@ components:
     Share:
       type: object
       required:
-        [id, wearerId, wearerName, guardianId, guardianName, inviteEmail, state, createdAt, inviteExpiresAt, endedAt, isGuardianReachable]
+        [
+          id,
+          wearerId,
+          wearerName,
+          guardianId,
+          guardianName,
+          inviteEmail,
+          state,
+          createdAt,
+          inviteExpiresAt,
+          endedAt,
+          isGuardianReachable,
+        ]
       properties:
         id: { type: string, format: uuid }
         wearerId: { type: string, format: uuid }
@@ -504,7 +523,7 @@ components:
         createdAt: { type: string, format: date-time }
         inviteExpiresAt: { type: string, format: date-time }
         endedAt: { type: string, format: date-time, nullable: true }
-        isGuardianReachable: { type: boolean, description: "The guardian has a push token." }
+        isGuardianReachable: { type: boolean, description: 'The guardian has a push token.' }
     WearerStatus:
       type: object
       required: [id, displayName, lastSyncAt, records, alerts]
@@ -516,8 +535,8 @@ components:
           type: array
           description: >-
             Undeleted records only: the settings; the newest patch with its basal events and temporary
-            basals; the readings, boluses, carbs, exercise and alarms of the last 12 hours; and the
-            newest reading and bolus of any age.
+            basals; the readings, boluses and alarms of the last 12 hours; the carbs and exercise of the
+            last 25 hours; and the newest reading and bolus of any age.
           items: { $ref: '#/components/schemas/RecordEnvelope' }
         alerts:
           type: array
@@ -539,7 +558,10 @@ components:
           description: When the danger ended, by a newer reading, `resolvedAt` or returning data.
         isOpen:
           type: boolean
-          description: Guardians should still attend to it. A guardian's response alone does not close it.
+          description: >-
+            Guardians should still attend to it. It ends with `closedAt`, with a newer alarm of the same
+            type, or after 6 hours (24 for no data). The wearer's acknowledgement ends it too: for a low
+            an hour later, and never below 54 mg/dL. A guardian's response does not. A test is never open.
         deliveries: { type: array, items: { $ref: '#/components/schemas/AlertDelivery' } }
         responses: { type: array, items: { $ref: '#/components/schemas/AlertResponse' } }
     AlertDelivery:
@@ -580,13 +602,28 @@ components:
       type: object
       required: [table, payload]
       properties:
-        table: { type: string, description: "A property name of `RecordPayloads`." }
-        payload: { description: "The record that `RecordPayloads` gives for `table`.", x-go-type: json.RawMessage }
+        table: { type: string, description: 'A property name of `RecordPayloads`.' }
+        payload:
+          {
+            description: 'The record that `RecordPayloads` gives for `table`.',
+            x-go-type: json.RawMessage,
+          }
     RecordPayloads:
       type: object
       description: Maps each table to its payload. No request or response has this shape.
       required:
-        [settings, devices, glucose_readings, boluses, basal_programs, temp_basals, basal_events, carb_entries, exercise_entries, alarms]
+        [
+          settings,
+          devices,
+          glucose_readings,
+          boluses,
+          basal_programs,
+          temp_basals,
+          basal_events,
+          carb_entries,
+          exercise_entries,
+          alarms,
+        ]
       properties:
         settings: { $ref: '#/components/schemas/Settings' }
         devices: { $ref: '#/components/schemas/Device' }
@@ -603,18 +640,30 @@ components:
       required: [id, version]
       properties:
         id: { type: string, format: uuid }
-        version: { type: integer, minimum: 1 }
+        version: { type: integer, minimum: 1, maximum: 2147483647 }
         deletedAt:
           type: string
           format: date-time
-          description: Only on manual readings, injections, carbs, exercise and inactive programs. A higher version without it undoes the deletion.
+          description: Only on manual readings, injections, carbs, exercise, inactive programs and basal events with reason `removed`. A higher version without it undoes the deletion.
     Settings:
       description: One per wearer. The app uses the account's id as its `id`.
       allOf:
         - $ref: '#/components/schemas/RecordHeader'
         - type: object
           required:
-            [unit, targetMgdl, carbRatio, sensitivity, maxBolus, maxBasal, lowAlert, highAlert, insulinActionHours, timeZone, changedAt]
+            [
+              unit,
+              targetMgdl,
+              carbRatio,
+              sensitivity,
+              maxBolus,
+              maxBasal,
+              lowAlert,
+              highAlert,
+              insulinActionHours,
+              timeZone,
+              changedAt,
+            ]
           properties:
             unit: { $ref: '#/components/schemas/GlucoseUnit' }
             targetMgdl: { type: integer, minimum: 80, maximum: 180, nullable: true }
@@ -625,7 +674,7 @@ components:
             lowAlert: { type: integer, minimum: 54, maximum: 100 }
             highAlert: { type: integer, minimum: 140, maximum: 400 }
             insulinActionHours: { type: number, format: double, minimum: 2, maximum: 8 }
-            timeZone: { type: string, maxLength: 64, description: "An IANA name; `UTC` when missing." }
+            timeZone: { type: string, maxLength: 64, default: UTC, description: 'An IANA name.' }
             changedAt:
               type: string
               format: date-time
@@ -635,13 +684,28 @@ components:
       allOf:
         - $ref: '#/components/schemas/RecordHeader'
         - type: object
-          required: [kind, hwAddress, serial, pairedAt, state, reservoirU, batteryPct, activatedAt, lastSeenAt]
+          required:
+            [
+              kind,
+              hwAddress,
+              serial,
+              pairedAt,
+              state,
+              reservoirU,
+              batteryPct,
+              activatedAt,
+              lastSeenAt,
+            ]
           properties:
             kind: { type: string, enum: [patch, meter] }
             hwAddress: { type: string, maxLength: 100 }
             serial: { type: string, maxLength: 100 }
             pairedAt: { type: string, format: date-time }
-            state: { type: string, enum: [pairing, active, suspended, occluded, expired, empty, removed] }
+            state:
+              {
+                type: string,
+                enum: [pairing, active, suspended, occluded, expired, empty, removed],
+              }
             reservoirU: { type: number, format: double, minimum: 0, maximum: 1000, nullable: true }
             batteryPct: { type: integer, minimum: 0, maximum: 100, nullable: true }
             activatedAt: { type: string, format: date-time, nullable: true }
@@ -657,13 +721,26 @@ components:
             takenAt: { type: string, format: date-time }
             deviceId: { type: string, format: uuid, nullable: true }
             meterLimit: { type: string, enum: [low, high, null], nullable: true }
-            isTimeEstimated: { type: boolean, description: "The meter gave no usable time." }
+            isTimeEstimated: { type: boolean, description: 'The meter gave no usable time.' }
     Bolus:
       allOf:
         - $ref: '#/components/schemas/RecordHeader'
         - type: object
           required:
-            [requestedU, deliveredU, state, carbsG, glucoseMgdl, startedAt, endedAt, source, deviceId, isUnconfirmed, hasInvalidReport, stopReason]
+            [
+              requestedU,
+              deliveredU,
+              state,
+              carbsG,
+              glucoseMgdl,
+              startedAt,
+              endedAt,
+              source,
+              deviceId,
+              isUnconfirmed,
+              hasInvalidReport,
+              stopReason,
+            ]
           properties:
             requestedU:
               type: number
@@ -671,22 +748,35 @@ components:
               minimum: 0.05
               maximum: 100
               description: At most 25 from a patch.
-            deliveredU: { type: number, format: double, minimum: 0, description: "At most `requestedU`." }
+            deliveredU:
+              { type: number, format: double, minimum: 0, description: 'At most `requestedU`.' }
             state: { type: string, enum: [pending, delivering, completed, cancelled, failed] }
             carbsG: { type: integer, minimum: 1, maximum: 300, nullable: true }
             glucoseMgdl: { type: integer, minimum: 20, maximum: 600, nullable: true }
             startedAt: { type: string, format: date-time }
             endedAt: { type: string, format: date-time, nullable: true }
-            source: { type: string, enum: [patch, injection], description: '`patch` when missing.' }
+            source: { type: string, enum: [patch, injection], default: patch }
             deviceId: { type: string, format: uuid, nullable: true }
-            isUnconfirmed: { type: boolean, description: "The outcome is unknown, so `requestedU` counts." }
+            isUnconfirmed:
+              { type: boolean, description: 'The outcome is unknown, so `requestedU` counts.' }
             hasInvalidReport:
               type: boolean
               description: The patch reported an impossible amount, so `deliveredU` is `requestedU`.
             stopReason:
               type: string
               nullable: true
-              enum: [cancelled, suspended, occluded, empty, expired, deactivated, rejected, not_received, null]
+              enum:
+                [
+                  cancelled,
+                  suspended,
+                  occluded,
+                  empty,
+                  expired,
+                  deactivated,
+                  rejected,
+                  not_received,
+                  null,
+                ]
     BasalSegment:
       type: object
       required: [startHour, rateUh]
@@ -700,7 +790,13 @@ components:
           required: [name, segments, active]
           properties:
             name: { type: string, minLength: 1, maxLength: 40 }
-            segments: { type: array, minItems: 1, maxItems: 24, items: { $ref: '#/components/schemas/BasalSegment' } }
+            segments:
+              {
+                type: array,
+                minItems: 1,
+                maxItems: 24,
+                items: { $ref: '#/components/schemas/BasalSegment' },
+              }
             active: { type: boolean }
     TempBasal:
       allOf:
@@ -724,16 +820,19 @@ components:
             rateUh: { type: number, format: double, minimum: 0, maximum: 10 }
             at: { type: string, format: date-time }
             deviceId: { type: string, format: uuid }
-            seq: { type: integer, minimum: 0 }
+            seq: { type: integer, minimum: 0, maximum: 4294967295 }
             segments:
               type: array
               description: On `program_start`.
               items: { $ref: '#/components/schemas/BasalSegment' }
-            programName: { type: string, maxLength: 40, description: "On `program_start`, when known." }
-            utcOffsetMin: { type: integer, minimum: -720, maximum: 840, description: "On `program_start`." }
-            expiresAt: { type: string, format: date-time, description: "On `program_start`." }
-            percent: { type: integer, minimum: 0, maximum: 200, description: "On `temp_start`." }
-            durationMin: { type: integer, minimum: 30, maximum: 1440, description: "On `temp_start`." }
+            programName:
+              { type: string, maxLength: 40, description: 'On `program_start`, when known.' }
+            utcOffsetMin:
+              { type: integer, minimum: -720, maximum: 840, description: 'On `program_start`.' }
+            expiresAt: { type: string, format: date-time, description: 'On `program_start`.' }
+            percent: { type: integer, minimum: 0, maximum: 200, description: 'On `temp_start`.' }
+            durationMin:
+              { type: integer, minimum: 30, maximum: 1440, description: 'On `temp_start`.' }
             reason:
               type: string
               enum: [user, occluded, expired, empty, deactivated, removed]
@@ -764,7 +863,17 @@ components:
           properties:
             type:
               type: string
-              enum: [low_glucose, high_glucose, occlusion, low_reservoir, patch_expired, delivery_failed, lost_connection, no_delivery]
+              enum:
+                [
+                  low_glucose,
+                  high_glucose,
+                  occlusion,
+                  low_reservoir,
+                  patch_expired,
+                  delivery_failed,
+                  lost_connection,
+                  no_delivery,
+                ]
             severity: { type: string, enum: [warning, danger] }
             value:
               type: string
