@@ -1,4 +1,4 @@
-import { DAY_MS } from './time';
+import { HOUR_MS } from './time';
 
 type TimeInput = string | number | Date;
 
@@ -38,9 +38,12 @@ export function formatHourOfDay(hour: number): string {
 
 /** Returns "Today", "Yesterday", or the weekday and date. */
 export function formatRelativeDay(time: TimeInput, nowMs: number, timeZone?: string): string {
-  const day = formatDate(time, 'fullDate', timeZone);
-  if (day === formatDate(nowMs, 'fullDate', timeZone)) return 'Today';
-  if (day === formatDate(nowMs - DAY_MS, 'fullDate', timeZone)) return 'Yesterday';
+  const formatDay = (dayTime: TimeInput) => formatDate(dayTime, 'fullDate', timeZone);
+  const today = formatDay(nowMs);
+  if (formatDay(time) === today) return 'Today';
+  // A day lasts 23 to 25 hours, so a step of 24 can skip yesterday or stay in today.
+  const stepMs = formatDay(nowMs - 22 * HOUR_MS) === today ? 26 * HOUR_MS : 22 * HOUR_MS;
+  if (formatDay(time) === formatDay(nowMs - stepMs)) return 'Yesterday';
   return formatDate(time, 'weekdayDate', timeZone);
 }
 

@@ -1,5 +1,5 @@
 import type { GlucoseReading, GlucoseUnit, Settings } from '../api/types';
-import { formatNumber, parseNumberField, type ParseResult } from './numbers';
+import { formatNumber, parseNumberField, type NumberRules, type ParseResult } from './numbers';
 
 export const MGDL_PER_MMOL = 18;
 export const MIN_GLUCOSE_MGDL = 20;
@@ -61,19 +61,28 @@ export function classifyGlucose(valueMgdl: number, thresholds: AlertThresholds):
   return 'inRange';
 }
 
+const READING_RANGE = { minMgdl: MIN_GLUCOSE_MGDL, maxMgdl: MAX_GLUCOSE_MGDL };
+
+/** Returns what may be typed in `unit` for a range of mg/dL. */
+export function getGlucoseRules(
+  unit: GlucoseUnit,
+  { minMgdl, maxMgdl } = READING_RANGE,
+): NumberRules {
+  const unitLabel = GLUCOSE_UNIT_LABELS[unit];
+  if (unit === 'mgdl') return { min: minMgdl, max: maxMgdl, step: 1, unitLabel };
+  // The bounds are the outermost tenths whose conversion rounds into the range.
+  const min = Math.ceil(((minMgdl - 0.5) / MGDL_PER_MMOL) * 10) / 10;
+  const max = Math.floor(((maxMgdl + 0.49) / MGDL_PER_MMOL) * 10) / 10;
+  return { min, max, step: 0.1, unitLabel };
+}
+
 /** Parses glucose typed in `unit` and returns whole mg/dL within the range. */
 export function parseGlucoseField(
   text: string,
   unit: GlucoseUnit,
-  { minMgdl, maxMgdl } = { minMgdl: MIN_GLUCOSE_MGDL, maxMgdl: MAX_GLUCOSE_MGDL },
+  range = READING_RANGE,
 ): ParseResult<number> {
-  const unitLabel = GLUCOSE_UNIT_LABELS[unit];
-  if (unit === 'mgdl') {
-    return parseNumberField(text, { min: minMgdl, max: maxMgdl, step: 1, unitLabel });
-  }
-  // The bounds are the outermost tenths whose conversion rounds into the range.
-  const min = Math.ceil(((minMgdl - 0.5) / MGDL_PER_MMOL) * 10) / 10;
-  const max = Math.floor(((maxMgdl + 0.49) / MGDL_PER_MMOL) * 10) / 10;
-  const result = parseNumberField(text, { min, max, step: 0.1, unitLabel });
-  return result.isValid ? { isValid: true, value: convertMmolToMgdl(result.value) } : result;
+  const result = parseNumberField(text, getGlucoseRules(unit, range));
+  if (!result.isValid || unit === 'mgdl') return result;
+  return { isValid: true, value: convertMmolToMgdl(result.value) };
 }

@@ -1,0 +1,115 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { readHistoryPage } from '../../lib/records/historyPages';
+import { LOGBOOK_FILTERS, type LogbookFilter } from '../../lib/report/logbook';
+import { formatDateRange, getSelectionDates, type PeriodSelection } from '../../lib/stats/period';
+import { spacing } from '../../lib/theme/metrics';
+import { MINUTE_MS } from '../../lib/units/time';
+import { useNowMs } from '../hooks/useNowMs';
+import { useServices } from '../hooks/useServices';
+import { Button } from '../ui/Button';
+import { ErrorState, LoadingState, MessageCard } from '../ui/States';
+import { HistoryDayCard } from './HistoryDayCard';
+import { describeReadFailure, type RecordView } from './RecordViewProvider';
+import { RefreshFailedBanner } from './RefreshFailedBanner';
+import { useUploadProblems } from './useUploadProblems';
+
+interface HistoryListProps {
+  view: RecordView;
+  selection: PeriodSelection;
+  filter: LogbookFilter;
+  onClearFilter: () => void;
+}
+
+export function HistoryList({ view, selection, filter, onClearFilter }: HistoryListProps) {
+  const { source, settings, isOwner } = view;
+  const { timeZone } = settings;
+  const { clock } = useServices().adapters;
+  const nowMs = useNowMs(MINUTE_MS);
+  const dates = getSelectionDates(selection, nowMs, timeZone);
+  const uploadProblems = useUploadProblems(source);
+  const query = useInfiniteQuery({
+    queryKey: [...source.queryKey, 'history', dates, filter, timeZone],
+    // A hidden tab stays mounted, and must not read again on every patch status.
+    subscribed: useIsFocused(),
+    initialPageParam: dates,
+    queryFn: ({ pageParam, signal }) =>
+      readHistoryPage(
+        source,
+        { dates: pageParam, filter, timeZone, nowMs: clock.getTimeMs() },
+        signal,
+      ),
+    getNextPageParam: (page) => page.remainingDates,
+  });
+  const retry = () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+
+  function renderEmptyState() {
+    if (query.isPending) return <LoadingState />;
+    if (query.isError) {
+      return (
+        <ErrorState
+          title="Couldn’t load the history"
+          message={describeReadFailure(view)}
+          onRetry={retry}
+        />
+      );
+    }
+    if (filter !== 'all') {
+      const filterLabel = LOGBOOK_FILTERS.find(({ value }) => value === filter)?.label;
+      return (
+        <MessageCard
+          icon="search"
+          title="Nothing matches"
+          message={`There is nothing under ${filterLabel} for ${formatDateRange(dates)}.`}
+        >
+          <Button label="Show all types" variant="secondary" onPress={onClearFilter} />
+        </MessageCard>
+      );
+    }
+    return (
+      <MessageCard
+        icon="list"
+        title="No records in this period"
+        message={`Readings, insulin, carbs and exercise appear here as ${isOwner ? 'you go' : `${view.wearerName} records them`}.`}
+      >
+        {isOwner && <Button label="Log glucose" onPress={() => router.push('/log/glucose')} />}
+      </MessageCard>
+    );
+  }
+
+  function renderFooter() {
+    if (query.isFetchNextPageError) return <RefreshFailedBanner onRetry={retry} />;
+    return query.hasNextPage ? <LoadingState label="Loading earlier records" /> : null;
+  }
+
+  return (
+    <FlatList
+      data={query.data?.pages.flatMap((page) => page.days) ?? []}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item }) => (
+        <HistoryDayCard
+          day={item}
+          settings={settings}
+          uploadProblems={uploadProblems}
+          nowMs={nowMs}
+        />
+      )}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={7}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
+      }}
+      ListHeaderComponent={query.isRefetchError ? <RefreshFailedBanner onRetry={retry} /> : null}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={renderFooter()}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import { getDayStartMs, getHourOfDay } from '../../lib/stats/calendar';
+import type { PeriodAnalysis } from '../../lib/stats/analysis';
+import { formatCalendarDate, isLongerThanOneDay } from '../../lib/stats/period';
+import { formatDate } from '../../lib/units/dateFormat';
+import { MINUTE_MS } from '../../lib/units/time';
+
+export type Scale = (value: number) => number;
+
+export interface AxisTick {
+  timeMs: number;
+  label: string;
+}
+
+/** Room for the value labels left of every plot, so that all plots share one time axis. */
+export const VALUE_AXIS_WIDTH = 38;
+const HOURS_PER_TICK = 6;
+const MAX_DAY_TICK_COUNT = 4;
+/** Every time zone's offset is a multiple of this. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+
+export function createScale(domain: [number, number], range: [number, number]): Scale {
+  const factor = (range[1] - range[0]) / (domain[1] - domain[0] || 1);
+  return (value) => range[0] + (value - domain[0]) * factor;
+}
+
+/** Returns ticks at every sixth hour for one day, and at a few midnights for longer periods. */
+export function listTimeTicks({ period, days, timeZone }: PeriodAnalysis): AxisTick[] {
+  if (isLongerThanOneDay(period)) {
+    const dayStep = Math.ceil(days.length / MAX_DAY_TICK_COUNT);
+    return days
+      .filter((_day, index) => index % dayStep === 0)
+      .map(({ date }) => ({
+        timeMs: getDayStartMs(date, timeZone),
+        label: formatCalendarDate(date),
+      }));
+  }
+  const ticks: AxisTick[] = [];
+  const firstMs = Math.ceil(period.start.getTime() / OFFSET_STEP_MS) * OFFSET_STEP_MS;
+  for (let timeMs = firstMs; timeMs <= period.end.getTime(); timeMs += OFFSET_STEP_MS) {
+    if (getHourOfDay(timeMs, timeZone) % HOURS_PER_TICK !== 0) continue;
+    ticks.push({ timeMs, label: formatDate(timeMs, 'hour', timeZone) });
+  }
+  return ticks;
+}
+
+/** Keeps the items that are at least `minGap` right of the previous kept one. */
+export function dropOverlapping<Item extends { x: number }>(items: Item[], minGap: number): Item[] {
+  let lastX = -Infinity;
+  return items.filter(({ x }) => {
+    if (x - lastX < minGap) return false;
+    lastX = x;
+    return true;
+  });
+}
