@@ -1,11 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { mailCodeSchema } from '../../lib/account/inputRules';
-import { describeError, hasErrorCode } from '../../lib/api/apiError';
 import type { Share } from '../../lib/api/types';
 import { isInviteExpired, MAX_SHARE_COUNT } from '../../lib/sharing/shares';
+import { useAccountForm } from '../account/useAccountForm';
 import { useNowMs } from '../hooks/useNowMs';
 import { useServices } from '../hooks/useServices';
 import { useShareMutation } from '../sharing/useShares';
@@ -37,23 +35,17 @@ export function InviteCard({
   const { api } = useServices();
   const { wearerName } = share;
   const isExpired = isInviteExpired(share, useNowMs());
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(acceptSchema),
-    defaultValues: { inviteCode: initialCode },
-  });
   const accept = useShareMutation(
     (inviteCode: string) => api.acceptShare(share.id, inviteCode),
     onAccepted,
   );
-
-  function showError(error: unknown) {
-    const message = hasErrorCode(error, 'code_expired')
-      ? `That code no longer works. Ask ${wearerName} to resend the invite.`
-      : describeError(error);
-    setError('inviteCode', { message });
-  }
-  const submit = handleSubmit(({ inviteCode }) => {
-    if (!accept.isPending) accept.mutate(inviteCode, { onError: showError });
+  const { control, formError, isSubmitting, submit } = useAccountForm({
+    schema: acceptSchema,
+    defaultValues: { inviteCode: initialCode },
+    errorFields: { invalid_code: 'inviteCode', code_expired: 'inviteCode' },
+    onSubmit: async ({ inviteCode }) => {
+      await accept.mutateAsync(inviteCode);
+    },
   });
 
   return (
@@ -78,13 +70,14 @@ export function InviteCard({
             autoCapitalize="characters"
             autoComplete="one-time-code"
             returnKeyType="done"
-            onSubmitEditing={() => void submit()}
+            onSubmitEditing={submit}
           />
+          <FieldMessage error={formError} />
           <Button
             label="Accept"
             isDisabled={isAtWearerLimit}
-            isBusy={accept.isPending}
-            onPress={() => void submit()}
+            isBusy={isSubmitting}
+            onPress={submit}
           />
           {isAtWearerLimit && (
             <FieldMessage

@@ -1,0 +1,33 @@
+import { countGuardianSlots, groupShares, isInviteExpired } from './shares';
+import { buildShare, getPastTime, NOW_MS } from './testing/fixtures';
+
+it('counts pending invites towards the limit, and ended shares not', () => {
+  const shares = ['active', 'pending', 'declined', 'revoked'].map((state) =>
+    buildShare({ state, inviteEmail: `${state}@example.com` }),
+  );
+
+  expect(countGuardianSlots(groupShares(shares))).toBe(2);
+});
+
+it('drops an ended share once the same person is invited again', () => {
+  const invite = buildShare({ state: 'pending' });
+
+  expect(groupShares([buildShare({ state: 'declined' }), invite])).toEqual({
+    active: [],
+    pending: [invite],
+    ended: [],
+  });
+});
+
+it('keeps a guardian’s shares from different wearers apart', () => {
+  const shares = [buildShare(), buildShare({ wearerId: 'theo' })];
+
+  expect(groupShares(shares).active).toEqual(shares);
+});
+
+it.each([
+  [-1, false],
+  [0, true],
+])('decides the expiry of an invite %d min past inviteExpiresAt', (ageMin, expected) => {
+  expect(isInviteExpired({ inviteExpiresAt: getPastTime(ageMin) }, NOW_MS)).toBe(expected);
+});
