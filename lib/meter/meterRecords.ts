@@ -96,8 +96,7 @@ export async function saveDownload(
       source: 'meter',
       deviceId: device.id,
     };
-    const isOld =
-      measurement.isTimeEstimated || receivedAtMs - measurement.takenAtMs > MAX_DANGER_AGE_MS;
+    const isOld = receivedAtMs - measurement.takenAtMs > MAX_DANGER_AGE_MS;
     if (isFirstDownload && isOld) await transaction.saveRecord('glucose_readings', reading);
     else await saveGlucoseReading(transaction, reading, receivedAtMs);
   }

@@ -25,16 +25,31 @@ export function calculateClockSkewMs(
   return nowMs + utcOffsetMin * MINUTE_MS - Date.parse(`${meterLocalTime}Z`);
 }
 
-function convertLocalTime(localTime: string, timing: DownloadTiming): number {
-  const meterTimeMs = Date.parse(`${localTime}Z`) - timing.utcOffsetMin * MINUTE_MS;
-  return meterTimeMs + (timing.clockSkewMs ?? 0);
+/** Returns the reading's time by the meter, corrected by its skew, or null when it has none. */
+function convertLocalTime(localTime: string | null, timing: DownloadTiming): number | null {
+  if (localTime === null) return null;
+  return Date.parse(`${localTime}Z`) - timing.utcOffsetMin * MINUTE_MS + (timing.clockSkewMs ?? 0);
 }
 
-function resolveKnownTime(meterTimeMs: number, latestTimeMs: number): ReadingTime {
-  return {
-    takenAtMs: Math.min(meterTimeMs, latestTimeMs),
-    isTimeEstimated: meterTimeMs > latestTimeMs + TIME_TOLERANCE_MS,
-  };
+/** `following` is the time of the next newer reading of the download, if there is one. */
+function resolveReadingTime(
+  meterTimeMs: number | null,
+  following: ReadingTime | undefined,
+  { receivedAtMs, clockSkewMs, isFirstDownload }: DownloadTiming,
+): ReadingTime {
+  if (!following && !isFirstDownload && (clockSkewMs === null || meterTimeMs === null)) {
+    const isConfirmed =
+      meterTimeMs !== null && Math.abs(receivedAtMs - meterTimeMs) <= TIME_TOLERANCE_MS;
+    return { takenAtMs: receivedAtMs, isTimeEstimated: !isConfirmed };
+  }
+  if (meterTimeMs !== null && meterTimeMs <= receivedAtMs + TIME_TOLERANCE_MS) {
+    return { takenAtMs: Math.min(meterTimeMs, receivedAtMs), isTimeEstimated: false };
+  }
+  // The time is unknown or in the future. In a first download such a reading can be months old,
+  // so it must not count as current.
+  const latestTimeMs = receivedAtMs - (isFirstDownload ? MAX_DANGER_AGE_MS + MINUTE_MS : 0);
+  const beforeFollowingMs = following ? following.takenAtMs - SECOND_MS : Infinity;
+  return { takenAtMs: Math.min(latestTimeMs, beforeFollowingMs), isTimeEstimated: true };
 }
 
 /** Sets the time of each new reading of one download. `readings` is oldest first, as is the result. */
@@ -42,29 +57,13 @@ export function assignReadingTimes<Reading extends { localTime: string | null }>
   readings: readonly Reading[],
   timing: DownloadTiming,
 ): (Reading & ReadingTime)[] {
-  const { receivedAtMs, isFirstDownload } = timing;
-  // An undated reading from a first download can be months old, so it must not count as current.
-  const latestUndatedMs = receivedAtMs - (isFirstDownload ? MAX_DANGER_AGE_MS + MINUTE_MS : 0);
   const newestFirst: (Reading & ReadingTime)[] = [];
-
-  for (const [index, reading] of [...readings].reverse().entries()) {
-    const following = newestFirst.at(-1);
-    let time: ReadingTime;
-    if (reading.localTime === null) {
-      const takenAtMs = Math.min(latestUndatedMs, (following?.takenAtMs ?? Infinity) - SECOND_MS);
-      time = { takenAtMs, isTimeEstimated: true };
-    } else {
-      const meterTimeMs = convertLocalTime(reading.localTime, timing);
-      const isTakenOnReceipt = !following && !isFirstDownload && timing.clockSkewMs === null;
-      time = isTakenOnReceipt
-        ? {
-            takenAtMs: receivedAtMs,
-            isTimeEstimated: Math.abs(receivedAtMs - meterTimeMs) > TIME_TOLERANCE_MS,
-          }
-        : // Readings dated in the future keep their order by ending one second apart.
-          resolveKnownTime(meterTimeMs, receivedAtMs - index * SECOND_MS);
-    }
-    newestFirst.push({ ...reading, ...time });
+  for (const reading of [...readings].reverse()) {
+    const meterTimeMs = convertLocalTime(reading.localTime, timing);
+    newestFirst.push({
+      ...reading,
+      ...resolveReadingTime(meterTimeMs, newestFirst.at(-1), timing),
+    });
   }
   return newestFirst.reverse();
 }
