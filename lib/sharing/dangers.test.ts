@@ -44,6 +44,12 @@ describe('listOpenDangers', () => {
     ]);
   });
 
+  it('takes the newest low by its own time, whatever the upload order', () => {
+    expect(getDanger([buildAlarmAlert(15), buildAlarmAlert(1, { value: '52' })]).alarm.value).toBe(
+      '52',
+    );
+  });
+
   it('leaves out closed, test and no-data alerts', () => {
     const alerts = [
       buildAlarmAlert(5, {}, { isOpen: false }),

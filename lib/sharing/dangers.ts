@@ -14,11 +14,19 @@ export interface Danger {
   alerts: Alert[];
 }
 
+function getRaisedMs({ alarm, createdAt }: Alert): number {
+  return Date.parse(alarm?.raisedAt ?? createdAt);
+}
+
 /** Returns every wearer's open dangers: lows first, then the newest. */
 export function listOpenDangers(wearers: readonly WearerSnapshot[]): Danger[] {
   const dangersByKey = new Map<string, Danger>();
   for (const wearer of wearers) {
-    for (const alert of wearer.alerts) {
+    // Alarms that were uploaded together can be listed in any order.
+    const newestFirst = [...wearer.alerts].sort(
+      (left, right) => getRaisedMs(right) - getRaisedMs(left),
+    );
+    for (const alert of newestFirst) {
       if (!alert.isOpen || !alert.alarm) continue;
       const key = wearer.id + alert.alarm.type;
       const danger = dangersByKey.get(key) ?? { wearer, alarm: alert.alarm, alerts: [] };

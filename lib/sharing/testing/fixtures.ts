@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type {
   Alarm,
   Alert,
@@ -13,11 +15,9 @@ export const NOW_MS = Date.parse('2027-01-10T13:42:00Z');
 export const GUARDIAN_ID = 'dana';
 
 const PATCH_ID = 'patch';
-let idCount = 0;
 
 function createHeader() {
-  idCount += 1;
-  return { id: `record-${idCount}`, version: 1 };
+  return { id: randomUUID(), version: 1 };
 }
 
 export function getPastTime(ageMin: number): string {
