@@ -1,7 +1,12 @@
 import type { GlucoseUnit } from '../api/types';
 import { GLUCOSE_SETTING_RANGES, NUMBER_SETTING_RULES } from '../dosing/settingsRules';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS, parseGlucoseField } from '../units/glucose';
-import { formatNumber, parseNumberField, type ParseResult } from '../units/numbers';
+import {
+  formatNumber,
+  parseDecimalInput,
+  parseNumberField,
+  type ParseResult,
+} from '../units/numbers';
 
 type GlucoseSettingName = keyof typeof GLUCOSE_SETTING_RANGES;
 export type SettingName = GlucoseSettingName | keyof typeof NUMBER_SETTING_RULES;
@@ -36,12 +41,11 @@ export function parseSetting(
   storedValue: number | null,
 ): ParseResult<number> {
   if (!isGlucoseSetting(name)) return parseNumberField(text, NUMBER_SETTING_RULES[name]);
-  const result = parseGlucoseField(text, unit, GLUCOSE_SETTING_RANGES[name]);
   const isUnchanged =
-    result.isValid &&
     storedValue !== null &&
-    formatGlucoseValue(result.value, unit) === formatGlucoseValue(storedValue, unit);
-  return isUnchanged ? { isValid: true, value: storedValue } : result;
+    parseDecimalInput(text) === parseDecimalInput(formatGlucoseValue(storedValue, unit));
+  if (isUnchanged) return { isValid: true, value: storedValue };
+  return parseGlucoseField(text, unit, GLUCOSE_SETTING_RANGES[name]);
 }
 
 export function isMaximumRaised(name: SettingName, value: number, storedValue: number | null) {

@@ -16,14 +16,11 @@ export interface ApiClientOptions {
   startTimer?: StartTimer;
 }
 
-interface RequestInit {
-  headers: Record<string, string>;
-  signal: AbortSignal;
-}
+type RequestOptions = { headers: Record<string, string>; signal: AbortSignal };
 
 type SendRequest<Data> = (
   client: Client<paths>,
-  init: RequestInit,
+  init: RequestOptions,
 ) => Promise<{ data?: Data; error?: unknown; response: Response }>;
 
 /** Adds the token and the timeout to a request, and turns each failure into an `ApiError`. */
@@ -36,7 +33,7 @@ export function createTransport(options: ApiClientOptions) {
 
   async function sendPublic<Data>(
     sendRequest: SendRequest<Data>,
-    headers: RequestInit['headers'] = {},
+    headers: RequestOptions['headers'] = {},
     signal?: AbortSignal,
   ): Promise<Data> {
     const controller = new AbortController();

@@ -12,6 +12,12 @@ export interface PendingRecord {
   byteCount: number;
 }
 
+interface UrgentAlarmRow {
+  id: string;
+  sourceId: string | null;
+  newestReadingId: string | null;
+}
+
 // The first term repeats the condition of records_unsynced, which lets SQLite use that index.
 const PENDING_ROWS = `records INDEXED BY records_unsynced
   WHERE sync_status <> 'synced' AND sync_status = 'pending'`;
@@ -31,16 +37,17 @@ export async function listUrgentKeys(
   recentAfterMs: number,
   maxAlarmCount: number,
 ): Promise<RecordKey[]> {
-  const alarms = await reader.queryRows<{ id: string; sourceId: string | null }>(
-    `SELECT id, payload ->> 'sourceId' AS sourceId FROM ${PENDING_ROWS}
+  const alarms = await reader.queryRows<UrgentAlarmRow>(
+    `SELECT id, payload ->> 'sourceId' AS sourceId,
+       (SELECT id FROM records WHERE table_name = 'glucose_readings' AND is_deleted = 0
+        ORDER BY time_ms DESC LIMIT 1) AS newestReadingId
+     FROM ${PENDING_ROWS}
        AND table_name = 'alarms' AND payload ->> 'severity' = 'danger'
        AND (time_ms > ? OR COALESCE(payload ->> 'ackAt', payload ->> 'resolvedAt') IS NULL)
      ORDER BY time_ms DESC LIMIT ?`,
     [recentAfterMs, maxAlarmCount],
   );
-  if (alarms.length === 0) return [];
-  const [newest] = await reader.listRecords('glucose_readings', { isNewestFirst: true, limit: 1 });
-  const readingIds = new Set([...alarms.map((alarm) => alarm.sourceId), newest?.id]);
+  const readingIds = new Set(alarms.flatMap((alarm) => [alarm.sourceId, alarm.newestReadingId]));
   return [
     ...[...readingIds].flatMap((id): RecordKey[] =>
       id ? [{ table: 'glucose_readings', id }] : [],

@@ -14,6 +14,7 @@ import type { RecordStore } from '../records/types';
 import { restoreRecords } from '../sync/restoreRecords';
 import { getSyncQueueKey } from '../sync/syncQueue';
 import { startSyncService } from '../sync/syncService';
+import { superviseBackgroundService } from './backgroundSupervisor';
 import type { AppState } from './types';
 
 interface WearerDataDependencies {
@@ -66,6 +67,7 @@ export function createWearerData(
     const alarms = trackService(await startAlarmService({ adapters, records }));
     const patch = trackService(await startPatchService({ adapters, records }));
     const meter = trackService(await startMeterService({ adapters, records }));
+    cleanups.push(superviseBackgroundService(adapters, { patch, meter }));
     state.setState({ wearer: { records, sync, alarms, patch, meter } });
   }
 
@@ -99,7 +101,6 @@ export function createWearerData(
     async close() {
       await stopServices();
       await adapters.notifications.cancelAll();
-      await adapters.backgroundService.stop();
     },
 
     async erase(account) {

@@ -1,0 +1,33 @@
+import { FAKE_PASSWORD, FakeApi } from '../../../dev/fakes/api/FakeApi';
+import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
+import { createApiClient } from '../../api/client';
+import { openRecordStore } from '../../records/recordStore';
+
+/** Returns a signed-in wearer's empty record store, and the in-memory server behind `api`. */
+export async function createSyncFixture() {
+  const clock = new FakeClock();
+  const server = new FakeApi(clock);
+  const adapters = createFakeAdapters({ clock, http: server });
+  const wearer = server.addAccount('wearer', 'Mia');
+  const api = createApiClient({
+    serverUrl: server.serverUrl,
+    fetch: (request) => server.fetch(request),
+    getToken: () => token,
+    startTimer: (callback, delayMs) => clock.startTimer(callback, delayMs),
+  });
+  const { token } = await api.logIn({ email: wearer.email, password: FAKE_PASSWORD });
+  const records = await openRecordStore(adapters.databases, wearer.id);
+
+  return {
+    adapters,
+    api,
+    clock,
+    records,
+    server,
+    wearer,
+    getStoredRecords: () => server.getRecords(wearer.id),
+    listBatches: () =>
+      server.requests.filter(({ route }) => route === 'post /sync').map(({ body }) => body.records),
+  };
+}

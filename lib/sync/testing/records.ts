@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { toIsoTime } from '../../units/time';
+
+export const START_TIME_MS = Date.parse('2026-03-02T12:00:00Z');
+
+export function createCarbEntry(grams, atMs = START_TIME_MS) {
+  return { id: randomUUID(), grams, at: toIsoTime(atMs) };
+}
+
+export function createReading(valueMgdl, takenAtMs = START_TIME_MS) {
+  return {
+    id: randomUUID(),
+    valueMgdl,
+    source: 'manual',
+    takenAt: toIsoTime(takenAtMs),
+    deviceId: null,
+    meterLimit: null,
+    isTimeEstimated: false,
+  };
+}
+
+export function saveCarbEntries(records, entries) {
+  return records.transact(async (transaction) => {
+    for (const entry of entries) await transaction.saveRecord('carb_entries', entry);
+  });
+}
