@@ -1,0 +1,1 @@
+export { BasalScreen as default } from '../../components/basal/BasalScreen';

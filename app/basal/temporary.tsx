@@ -1,0 +1,1 @@
+export { TempBasalScreen as default } from '../../components/basal/TempBasalScreen';

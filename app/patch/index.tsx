@@ -1,0 +1,1 @@
+export { PatchScreen as default } from '../../components/patch/PatchScreen';

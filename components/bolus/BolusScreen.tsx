@@ -1,0 +1,76 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Bolus, GlucoseReading } from '../../lib/api/types';
+import { getCountedUnits } from '../../lib/dosing/insulinOnBoard';
+import type { Confirmation } from '../../lib/patch/types';
+import { useRecentReadings } from '../home/useRecentReadings';
+import { useWearer } from '../hooks/useServices';
+import { Screen } from '../ui/Screen';
+import { QueryContent } from '../ui/States';
+import { BolusConfirmationStep } from './BolusConfirmationStep';
+import { BolusFormStep } from './BolusFormStep';
+import { useBolusForm } from './useBolusForm';
+import { useBolusRecord } from './useBolusRecord';
+
+interface BolusStepsProps {
+  latestReading: GlucoseReading | null;
+  failedBolus: Bolus | null;
+}
+
+type BolusStep =
+  | { name: 'form' }
+  | { name: 'confirmation'; units: number; confirmation: Confirmation }
+  | { name: 'stored'; bolusId: string };
+
+/** `retryOfId` names a bolus that delivered nothing, whose amount and carbs fill the form. */
+export function BolusScreen({ retryOfId }: { retryOfId?: string }) {
+  const readingsQuery = useRecentReadings();
+  const bolusQuery = useBolusRecord(retryOfId);
+
+  // Without the latest reading the calculator could miss a low.
+  if (readingsQuery.data === undefined || bolusQuery.data === undefined) {
+    return (
+      <Screen title="Bolus" navigation="close">
+        <QueryContent<unknown>
+          query={readingsQuery.data ? bolusQuery : readingsQuery}
+          errorTitle="Couldn’t load your records"
+        >
+          {() => null}
+        </QueryContent>
+      </Screen>
+    );
+  }
+  const bolus = bolusQuery.data;
+  const failedBolus = bolus && getCountedUnits(bolus) === 0 ? bolus : null;
+  return <BolusSteps latestReading={readingsQuery.data.latestReading} failedBolus={failedBolus} />;
+}
+
+function BolusSteps({ latestReading, failedBolus }: BolusStepsProps) {
+  const { patch } = useWearer();
+  const form = useBolusForm(latestReading, failedBolus);
+  const [step, setStep] = useState<BolusStep>({ name: 'form' });
+
+  function openConfirmation(units: number) {
+    Keyboard.dismiss();
+    setStep({ name: 'confirmation', units, confirmation: patch.createConfirmation() });
+  }
+
+  switch (step.name) {
+    case 'form':
+      return <BolusFormStep form={form} onConfirm={openConfirmation} />;
+    case 'confirmation':
+      return (
+        <BolusConfirmationStep
+          form={form}
+          units={step.units}
+          confirmation={step.confirmation}
+          onBack={() => setStep({ name: 'form' })}
+          onStored={(bolusId) => setStep({ name: 'stored', bolusId })}
+        />
+      );
+    case 'stored':
+      return <Redirect href={`/bolus/${step.bolusId}`} />;
+  }
+}

@@ -1,0 +1,39 @@
+import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
+import { toIsoTime } from '../../lib/units/time';
+import { useServices, useWearer } from '../hooks/useServices';
+import { usePatchCommand } from '../patch/usePatchCommand';
+import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/FieldMessage';
+
+interface SaveReadingButtonProps {
+  valueMgdl: number;
+  onSaved: () => void;
+}
+
+/** Stores a typed low without a bolus, which raises its alarm. */
+export function SaveReadingButton({ valueMgdl, onSaved }: SaveReadingButtonProps) {
+  const { records } = useWearer();
+  const { clock, createUuid } = useServices().adapters;
+
+  function saveReading() {
+    const nowMs = clock.getTimeMs();
+    const reading = {
+      id: createUuid(),
+      valueMgdl,
+      source: 'manual',
+      takenAt: toIsoTime(nowMs),
+      deviceId: null,
+      meterLimit: null,
+      isTimeEstimated: false,
+    } as const;
+    return records.transact((transaction) => saveGlucoseReading(transaction, reading, nowMs));
+  }
+  const saving = usePatchCommand(saveReading, onSaved);
+
+  return (
+    <>
+      <FieldMessage error={saving.error} isCentered />
+      <Button label="Save reading" isBusy={saving.isPending} onPress={saving.send} />
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { Settings } from '../../lib/api/types';
+import type { NoSuggestionReason } from '../../lib/dosing/bolusSuggestion';
+import { spacing } from '../../lib/theme/metrics';
+import { convertFromMgdl, formatGlucoseValue, formatReading } from '../../lib/units/glucose';
+import { formatDose, formatDoseInWords } from '../../lib/units/insulin';
+import { formatNumber } from '../../lib/units/numbers';
+import { formatAge } from '../../lib/units/time';
+import { useNowMs } from '../hooks/useNowMs';
+import { usePatchState } from '../patch/usePatchState';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card, Divider } from '../ui/Card';
+import { FieldMessage } from '../ui/FieldMessage';
+import { LabelledValue } from '../ui/Figures';
+import { Text } from '../ui/Text';
+import type { BolusForm } from './useBolusForm';
+
+interface NoSuggestionProps {
+  form: BolusForm;
+  reason: NoSuggestionReason;
+  message: string;
+}
+
+export function SuggestionCard({ form }: { form: BolusForm }) {
+  const { settings } = usePatchState();
+  const { suggestion, carbs, glucose } = form;
+  if (suggestion.suggestedU === null) return <NoSuggestion form={form} {...suggestion} />;
+  if (form.hasEntryError) {
+    const message = 'The suggestion appears once carbs and glucose are valid.';
+    return <NoSuggestion form={form} reason="noInput" message={message} />;
+  }
+
+  const { suggestedU, carbsU, correctionU, insulinOnBoardU } = suggestion;
+  return (
+    <Card style={styles.card}>
+      {carbsU !== null && (
+        <LabelledValue
+          label={`Carbs ${carbs.value} ÷ ${formatNumber(settings.carbRatio ?? 0)}`}
+          value={formatDose(carbsU)}
+        />
+      )}
+      {correctionU !== null && (
+        <LabelledValue
+          label={`Correction ${formatCorrectionFormula(glucose.value ?? 0, settings)}`}
+          value={`${correctionU < 0 ? '−' : '+'} ${formatDose(Math.abs(correctionU))}`}
+        />
+      )}
+      <LabelledValue label="Insulin on board" value={`− ${formatDose(insulinOnBoardU)}`} />
+      <View style={styles.divider}>
+        <Divider />
+      </View>
+      <View style={styles.total}>
+        <Text variant="subtitle" style={styles.totalText}>
+          Suggested {formatDose(suggestedU)}
+        </Text>
+        {suggestedU > 0 && (
+          <Button
+            label="Use"
+            accessibilityLabel={`Use ${formatDoseInWords(suggestedU)}`}
+            variant="accent"
+            isCompact
+            onPress={() => form.setAmountText(formatNumber(suggestedU))}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function formatCorrectionFormula(glucoseMgdl: number, settings: Settings): string {
+  const { unit, targetMgdl, sensitivity } = settings;
+  const difference = `${formatGlucoseValue(glucoseMgdl, unit)} − ${formatGlucoseValue(targetMgdl ?? 0, unit)}`;
+  return `(${difference}) ÷ ${formatNumber(convertFromMgdl(sensitivity ?? 0, unit), 1)}`;
+}
+
+function NoSuggestion({ form, reason, message }: NoSuggestionProps) {
+  const { unit } = usePatchState().settings;
+  const nowMs = useNowMs();
+  const { glucose, recentReading } = form;
+
+  if (reason === 'lowGlucose' || reason === 'meterHigh') {
+    const cause =
+      glucose.value === null && recentReading
+        ? `Last reading: ${formatReading(recentReading, unit)}, ${formatAge(recentReading.takenAt, nowMs)}. `
+        : '';
+    return (
+      <Banner
+        tone={reason === 'lowGlucose' ? 'danger' : 'warning'}
+        icon="warning"
+        title={reason === 'lowGlucose' ? 'No suggestion while you’re low' : 'No suggestion'}
+        message={cause + message}
+      />
+    );
+  }
+  return (
+    <>
+      {reason === 'notSetUp' && (
+        <Banner
+          tone="brand"
+          icon="calculator"
+          title="The calculator isn’t set up"
+          message={message}
+          action={{ label: 'Set it up', onPress: () => router.navigate('/settings') }}
+        />
+      )}
+      <Card style={styles.card}>
+        <LabelledValue label="Insulin on board" value={formatDose(form.insulinOnBoardU)} />
+        {reason === 'noInput' && <FieldMessage hint={message} />}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingVertical: 16 },
+  divider: { marginVertical: spacing.xs },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48 },
+  totalText: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import type { PatchState } from '../../lib/patch/types';
+import { formatCount } from '../../lib/units/numbers';
+import { describeSuspension } from '../basal/basalText';
+import { DevicesLockedBanner } from '../devices/DevicesLockedBanner';
+import { useNowMs } from '../hooks/useNowMs';
+import { useAppState, usePermissions, useServices, useWearer } from '../hooks/useServices';
+import {
+  describeConnectionLoss,
+  describePatchEnd,
+  type BannerContent,
+} from '../patch/patchBanners';
+import { PatchTimeBanner, usePatchTimeOffsetMin } from '../patch/PatchTimeBanner';
+import { UnconfirmedCommandBanner } from '../patch/UnconfirmedCommandBanner';
+import { usePatchState } from '../patch/usePatchState';
+import { Banner } from '../ui/Banner';
+import { ActiveBolusBanner } from './ActiveBolusBanner';
+
+/** Home's one banner: the first condition that holds, most urgent first. */
+export function HomeBanner() {
+  const state = usePatchState();
+  const nowMs = useNowMs();
+  const { areDevicesLocked } = usePermissions();
+  const timeOffsetMin = usePatchTimeOffsetMin();
+  const patchBanner = describeDeliveryStop(state, nowMs) ?? describeConnectionLoss(state, nowMs);
+
+  if (state.activeBolus) return <ActiveBolusBanner bolus={state.activeBolus} />;
+  if (state.pendingCommand?.status === 'unconfirmed') return <UnconfirmedCommandBanner />;
+  if (patchBanner) return <Banner {...patchBanner} />;
+  if (areDevicesLocked || (state.patch && state.connection === 'unauthorized')) {
+    return <DevicesLockedBanner />;
+  }
+  if (timeOffsetMin !== 0) return <PatchTimeBanner offsetMin={timeOffsetMin} />;
+  return <SharingBanner />;
+}
+
+function describeDeliveryStop(state: PatchState, nowMs: number): BannerContent | null {
+  if (!state.patch) return null;
+  const end = describePatchEnd(state.patch);
+  if (end) {
+    return {
+      ...end,
+      action: { label: 'Replace it now', onPress: () => router.navigate('/patch') },
+    };
+  }
+  if (state.patch.state === 'pairing') {
+    return {
+      tone: 'warning',
+      icon: 'hourglass',
+      title: 'Your patch hasn’t started',
+      message: 'It gives no insulin yet.',
+      action: { label: 'Finish pairing', onPress: () => router.navigate('/patch/pair') },
+    };
+  }
+  const suspension = describeSuspension(state, nowMs);
+  const label = state.pendingStops.suspend ? 'Details' : 'Resume';
+  return (
+    suspension && { ...suspension, action: { label, onPress: () => router.navigate('/basal') } }
+  );
+}
+
+function SharingBanner() {
+  const { account } = useServices();
+  const isSignInRequired = useAppState((state) => state.isSignInRequired);
+  const isOnline = useAppState((state) => state.isOnline);
+  const { pendingCount, isRetrying } = useStore(useWearer().sync.state);
+
+  if (isSignInRequired) {
+    return (
+      <Banner
+        tone="warning"
+        icon="pause-circle"
+        title="Sharing is paused"
+        message="Guardians get no alerts until you sign in again."
+        action={{ label: 'Sign in', onPress: () => account.showSignIn() }}
+      />
+    );
+  }
+  if (isOnline && !isRetrying) return null;
+  const backlog = pendingCount > 0 ? ` ${formatCount(pendingCount, 'record')} to upload.` : '';
+  return (
+    <Banner
+      tone="exercise"
+      icon="cloud-offline"
+      title={isOnline ? 'Can’t reach Kindose' : 'You’re offline'}
+      message={`Your patch and meter still work, but guardians get no alerts.${backlog}`}
+    />
+  );
+}

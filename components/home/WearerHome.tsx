@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
+
+import { selectBasalStatus } from '../../lib/patch/selectors';
+import { WarningNotices } from '../alarms/WarningNotices';
+import { useNowMs } from '../hooks/useNowMs';
+import { usePermissions } from '../hooks/useServices';
+import { InjectionOptions } from '../patch/InjectionOptions';
+import { NoPatchCard } from '../patch/NoPatchCard';
+import { usePatchState } from '../patch/usePatchState';
+import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/FieldMessage';
+import { Screen } from '../ui/Screen';
+import { useIsLargeText } from '../ui/useTextScale';
+import { HomeBanner } from './HomeBanner';
+import { HomeGlucose } from './HomeGlucose';
+import { HomeHeader } from './HomeHeader';
+import { HomePatchCard } from './HomePatchCard';
+import { HomeShortcuts } from './HomeShortcuts';
+import { InsulinTiles } from './InsulinTiles';
+
+/** On a shorter window the shortcuts scroll with the content, and only Bolus stays in view. */
+const PINNED_SHORTCUTS_MIN_HEIGHT = 740;
+
+export function WearerHome() {
+  const state = usePatchState();
+  const { patch, recentBoluses, basalEvents } = state;
+  const { stop } = selectBasalStatus(state, useNowMs());
+  const isTall = useWindowDimensions().height >= PINNED_SHORTCUTS_MIN_HEIGHT;
+  const areShortcutsPinned = !useIsLargeText() && isTall;
+  const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;
+
+  const footer = (patch || areShortcutsPinned) && (
+    <>
+      {patch && <BolusButton />}
+      {areShortcutsPinned && <HomeShortcuts />}
+    </>
+  );
+
+  return (
+    <Screen isTab header={<HomeHeader />} footer={footer}>
+      <HomeBanner />
+      <WarningNotices />
+      {!patch && <NoPatchCard />}
+      <HomeGlucose />
+      {(patch || recentBoluses.length > 0) && <InsulinTiles />}
+      {patch && <HomePatchCard patch={patch} />}
+      {isDeliveryInterrupted && <InjectionOptions />}
+      {!areShortcutsPinned && <HomeShortcuts />}
+    </Screen>
+  );
+}
+
+function BolusButton() {
+  const { activeBolus } = usePatchState();
+  const isLocked = usePermissions().areDevicesLocked && !activeBolus;
+  return (
+    <>
+      {isLocked && <FieldMessage hint="Allow Bluetooth and location to bolus." isCentered />}
+      <Button
+        label="Bolus"
+        icon={isLocked ? 'lock-closed' : 'eyedrop'}
+        isDisabled={isLocked}
+        onPress={() => router.navigate(activeBolus ? `/bolus/${activeBolus.id}` : '/bolus')}
+      />
+    </>
+  );
+}
