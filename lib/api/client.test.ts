@@ -75,3 +75,10 @@ test('fetchAllRecords follows the cursor and keeps the period', async () => {
   expect(result).toEqual({ records: ['first', 'second'], nextCursor: 'b' });
   expect(listRecords.mock.calls[1][1]).toEqual({ ...period, since: 'a' });
 });
+
+test('sends the phone’s time with each upload', async () => {
+  const fetch = jest.fn(async () => Response.json({ results: [] }));
+  await createClient(fetch, { getTimeMs: () => 1000 }).syncRecords([]);
+
+  expect((await fetch.mock.calls[0][0].json()).sentAt).toBe('1970-01-01T00:00:01.000Z');
+});

@@ -22,6 +22,7 @@ const toPathId = (id: string) => ({ path: { id } });
 
 /** Returns one function per operation of openapi.yaml. Each rejects with an `ApiError`. */
 export function createApiClient(options: ApiClientOptions) {
+  const { getTimeMs = Date.now } = options;
   const { send, sendPublic } = createTransport(options);
 
   return {
@@ -50,9 +51,10 @@ export function createApiClient(options: ApiClientOptions) {
     removePushToken: () => send((client, init) => client.DELETE('/push-tokens', init)),
 
     syncRecords: (records: RecordEnvelope[], signal?: AbortSignal) =>
-      send((client, init) => client.POST('/sync', { ...init, body: { records } }), signal).then(
-        (body) => body.results,
-      ),
+      send((client, init) => {
+        const sentAt = new Date(getTimeMs()).toISOString();
+        return client.POST('/sync', { ...init, body: { records, sentAt } });
+      }, signal).then((body) => body.results),
     listWearers: (signal?: AbortSignal) =>
       send((client, init) => client.GET('/wearers', init), signal).then((body) => body.wearers),
     /** Returns one page; `fetchAllRecords` reads them all. */

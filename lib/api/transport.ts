@@ -14,6 +14,8 @@ export interface ApiClientOptions {
   /** Called with the token that the server refused, which may no longer be the current one. */
   onUnauthorized?(token: string): void;
   startTimer?: StartTimer;
+  /** The clock that times the uploaded records. The server corrects their ages by its skew. */
+  getTimeMs?(): number;
 }
 
 type RequestOptions = { headers: Record<string, string>; signal: AbortSignal };

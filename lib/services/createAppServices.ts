@@ -29,6 +29,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
     serverUrl: http.serverUrl,
     fetch: (request: Request) => http.fetch(request),
     startTimer: (callback: () => void, delayMs: number) => clock.startTimer(callback, delayMs),
+    getTimeMs: () => clock.getTimeMs(),
     getToken: (): Promise<string | null> => account.getToken(),
     onUnauthorized(token: string) {
       account
@@ -58,7 +59,16 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
         .catch((error: unknown) => logger.logError('reading the permissions failed', error));
     }),
     startLiveUpdates({ adapters, queryClient, realtime, state }),
-    startLoginUpkeep({ account, adapters, api, createApi, loginStore, permissions, state }),
+    startLoginUpkeep({
+      account,
+      adapters,
+      api,
+      createApi,
+      loginStore,
+      permissions,
+      realtime,
+      state,
+    }),
   ];
   void account.start();
 

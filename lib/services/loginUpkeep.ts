@@ -6,6 +6,7 @@ import { updatePushRegistration } from '../account/pushRegistration';
 import type { PermissionsService } from '../account/types';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import type { ApiClient } from '../api/client';
+import type { RealtimeConnection } from '../api/realtime';
 import type { NativePushToken, PlatformAdapters, Unsubscribe } from '../platform/types';
 import { createRetryLoop } from '../sync/retryLoop';
 import { HOUR_MS, MINUTE_MS } from '../units/time';
@@ -21,12 +22,13 @@ interface UpkeepDependencies {
   createApi(token: string): ApiClient;
   loginStore: LoginStore;
   permissions: PermissionsService;
+  realtime: RealtimeConnection;
   state: StoreApi<AppState>;
 }
 
 /** Keeps the server's view of this install current: its login, push token and any sign-out. */
 export function startLoginUpkeep(dependencies: UpkeepDependencies): Unsubscribe {
-  const { account, adapters, createApi, loginStore, permissions, state } = dependencies;
+  const { account, adapters, createApi, loginStore, permissions, realtime, state } = dependencies;
   const { clock } = adapters;
   let pushToken: NativePushToken | null = null;
   let cancelRenewalTimer: Unsubscribe | undefined;
@@ -70,6 +72,10 @@ export function startLoginUpkeep(dependencies: UpkeepDependencies): Unsubscribe 
   const subscriptions = [
     state.subscribe((next, previous) => {
       if (getLoginAccountId(next) !== getLoginAccountId(previous)) restartLoops();
+    }),
+    // A renewal also settles a deletion request whose answer was lost.
+    realtime.state.subscribe(({ isConnected }, previous) => {
+      if (isConnected && !previous.isConnected) renewalLoop.requestRun();
     }),
     permissions.state.subscribe(({ statuses }, previous) => {
       if (statuses.notifications !== previous.statuses.notifications) void pushLoop.restart();
