@@ -30,7 +30,7 @@ export function calculateDailyUnits(segments: readonly BasalSegment[]): number {
 }
 
 /** Whether the first segment starts at hour 0 and the start hours are whole and ascending. */
-export function hasOrderedSegments(segments: readonly BasalSegment[]): boolean {
+function hasOrderedSegments(segments: readonly BasalSegment[]): boolean {
   return (
     segments[0]?.startHour === 0 &&
     segments.every(
@@ -49,6 +49,12 @@ export function checkBasalRate(rateUh: number, maxBasal: number): string | null 
   if (!isValidDoseStep(rateUh)) return `Use steps of ${formatRate(DOSE_STEP_U)}.`;
   if (rateUh > limitUh) return `This rate is above your maximum of ${formatRate(limitUh)}.`;
   return null;
+}
+
+/** Whether a patch can run `segments`, whatever the wearer's maximum. */
+export function hasValidSegments(segments: readonly BasalSegment[]): boolean {
+  const isValidRate = ({ rateUh }: BasalSegment) => !checkBasalRate(rateUh, BASAL_HARD_CAP_UH);
+  return hasOrderedSegments(segments) && segments.every(isValidRate);
 }
 
 /** Returns the user's text for why a program cannot have `name`, or null. */

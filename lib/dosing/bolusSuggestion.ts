@@ -36,7 +36,7 @@ export type BolusSuggestion =
     }
   | { suggestedU: null; reason: NoSuggestionReason; message: string };
 
-type TimedReading = Pick<GlucoseReading, 'takenAt' | 'meterLimit'>;
+type TimedReading = Pick<GlucoseReading, 'takenAt' | 'meterLimit' | 'isTimeEstimated'>;
 
 /** Returns `latestReading` if the calculator's guards must consider it. */
 export function getRecentReading<Reading extends TimedReading>(
@@ -50,7 +50,7 @@ export function getRecentReading<Reading extends TimedReading>(
 /** Whether the bolus form may prefill its glucose field from `reading`. */
 export function canPrefillGlucose(reading: TimedReading, nowMs: number): boolean {
   const ageMs = Math.abs(nowMs - Date.parse(reading.takenAt));
-  return !reading.meterLimit && ageMs <= PREFILL_READING_AGE_MS;
+  return !reading.meterLimit && !reading.isTimeEstimated && ageMs <= PREFILL_READING_AGE_MS;
 }
 
 function refuseSuggestion(reason: NoSuggestionReason): BolusSuggestion {

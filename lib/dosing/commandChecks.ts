@@ -24,9 +24,10 @@ const BLOCK_MESSAGES = {
   tempBasalRunning: 'Stop your temporary basal first.',
   notSuspended: 'Insulin isn’t suspended.',
   confirmationExpired: 'This confirmation is over 5 minutes old. Check it and confirm again.',
+  confirmationUsed: 'This was already sent to your patch.',
+  programMissing: 'This program no longer exists.',
   programActive: 'You can’t delete the active program.',
   patchRefused: 'Your patch refused this. Nothing changed.',
-  notReceived: 'Your patch didn’t receive this. Nothing changed.',
 };
 
 /** The reasons that concern the entered values, whose message depends on those values. */

@@ -14,6 +14,13 @@ function satisfiesRules(value: number, { min, max, step }: NumberRules): boolean
   return value >= min && value <= max && isMultipleOfStep(value, step);
 }
 
+/** Returns the user's text for a percentage or duration that no patch takes, or null. */
+export function checkTempBasalRange({ percent, durationMin }: TempBasalRequest): string | null {
+  if (!satisfiesRules(percent, TEMP_PERCENT_RULES)) return 'Choose 0 to 200%, in steps of 10.';
+  if (satisfiesRules(durationMin, TEMP_DURATION_RULES)) return null;
+  return 'Choose 30 minutes to 24 hours, in steps of 30 minutes.';
+}
+
 /** Returns the user's text for why the temporary basal cannot start at `startMs`, or null. */
 export function checkTempBasalLimits(
   { percent, durationMin }: TempBasalRequest,
@@ -21,10 +28,8 @@ export function checkTempBasalLimits(
   startMs: number,
   maxBasal: number,
 ): string | null {
-  if (!satisfiesRules(percent, TEMP_PERCENT_RULES)) return 'Choose 0 to 200%, in steps of 10.';
-  if (!satisfiesRules(durationMin, TEMP_DURATION_RULES)) {
-    return 'Choose 30 minutes to 24 hours, in steps of 30 minutes.';
-  }
+  const rangeMessage = checkTempBasalRange({ percent, durationMin });
+  if (rangeMessage) return rangeMessage;
   // The patch starts it a moment after this check, so it can reach into the next segment.
   const latestEndMs = startMs + (durationMin + 1) * MINUTE_MS;
   const peakUh = applyPercent(getPeakRate(schedule, startMs, latestEndMs), percent);

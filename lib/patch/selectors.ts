@@ -36,6 +36,11 @@ export function selectBasalStatus(
   return getBasalStatus(patchEvents, selectPatchNowMs(state, nowMs));
 }
 
+/** Whether the patch has ended delivery for good. */
+export function hasPatchStopped({ state }: Pick<Device, 'state'>): boolean {
+  return state === 'occluded' || state === 'expired' || state === 'empty';
+}
+
 export function getActivatedAtMs(patch: Pick<Device, 'activatedAt' | 'pairedAt'>): number {
   return Date.parse(patch.activatedAt ?? patch.pairedAt);
 }
