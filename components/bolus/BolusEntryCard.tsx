@@ -33,8 +33,7 @@ export function BolusEntryCard({ form }: { form: BolusForm }) {
           inputMode="decimal"
           value={carbs.text}
           onChangeText={form.setCarbsText}
-          readOnly={form.retryOfId !== undefined}
-          hint={form.retryOfId && 'Already logged'}
+          hint={form.areCarbsLogged ? 'Won’t be logged twice' : null}
           error={carbs.error}
           style={fieldStyle}
         />

@@ -82,8 +82,8 @@ export function useBolusForm(latestReading: GlucoseReading | null, failedBolus: 
     isLow: suggestion.suggestedU === null && suggestion.reason === 'lowGlucose',
     isGlucoseTyped: !prefilledReading && glucose.value !== null,
     hasEntryError: carbs.error !== null || glucose.error !== null,
-    /** Set when the failed bolus has already logged the carbs. */
-    retryOfId: failedBolus?.carbsG ? failedBolus.id : undefined,
+    retryOfId: failedBolus?.id,
+    areCarbsLogged: initialCarbsText !== '',
     isDirty:
       carbsText !== initialCarbsText || amountText !== initialAmountText || Boolean(glucoseText),
     setCarbsText,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { groupShares } from '../../lib/sharing/shares';
 import { controlHeight, spacing } from '../../lib/theme/metrics';
 import { formatCount } from '../../lib/units/numbers';
 import { useAppState } from '../hooks/useServices';
@@ -29,7 +30,8 @@ export function HomeHeader() {
 function GuardiansBadge() {
   const isOnline = useAppState((state) => state.isOnline);
   const isSignInRequired = useAppState((state) => state.isSignInRequired);
-  const activeShares = useShares().data?.filter((share) => share.state === 'active');
+  const shares = useShares().data;
+  const activeShares = shares && groupShares(shares).active;
 
   if (isSignInRequired) return <Badge label="Not sharing" tone="warning" icon="pause" />;
   if (!isOnline) return <Badge label="Offline" tone="exercise" icon="cloud-offline" />;

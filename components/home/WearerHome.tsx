@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 
+import type { AlarmType } from '../../lib/alarms/types';
 import { selectBasalStatus } from '../../lib/patch/selectors';
 import { WarningNotices } from '../alarms/WarningNotices';
 import { useNowMs } from '../hooks/useNowMs';
@@ -29,6 +30,11 @@ export function WearerHome() {
   const isTall = useWindowDimensions().height >= PINNED_SHORTCUTS_MIN_HEIGHT;
   const areShortcutsPinned = !useIsLargeText() && isTall;
   const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;
+  const isUnconfirmed = state.pendingCommand?.status === 'unconfirmed';
+  // The banner and the patch card already report these two.
+  const bannerAlarmTypes: AlarmType[] = isUnconfirmed
+    ? ['lost_connection', 'delivery_failed']
+    : ['lost_connection'];
 
   const footer = (patch || areShortcutsPinned) && (
     <>
@@ -40,7 +46,7 @@ export function WearerHome() {
   return (
     <Screen isTab header={<HomeHeader />} footer={footer}>
       <HomeBanner />
-      <WarningNotices />
+      <WarningNotices hiddenTypes={bannerAlarmTypes} />
       {!patch && <NoPatchCard />}
       <HomeGlucose />
       {(patch || recentBoluses.length > 0) && <InsulinTiles />}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { PATCH_SERVICE_UUID } from '../../lib/patch/protocol';
+import { PATCH_SERVICE_UUID } from '../../lib/patch/codec';
 import type { ScannedDevice } from '../../lib/platform/types';
 import { DeviceScanList } from '../devices/DeviceScanList';
 import { PairingApplyStep } from './PairingApplyStep';

@@ -1,0 +1,1 @@
+export { PairPatchScreen as default } from '../../components/patch/PairPatchScreen';
