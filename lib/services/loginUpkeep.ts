@@ -66,16 +66,19 @@ export function startLoginUpkeep(dependencies: UpkeepDependencies): Unsubscribe 
     });
   const renewalLoop = createLoop(renewLogin, 'renewing the token failed');
   const pushLoop = createLoop(updatePushToken, 'updating the push token failed');
-  const loops = [renewalLoop, pushLoop, createLoop(sendPendingLogout, 'ending a login failed')];
-  const restartLoops = () => loops.forEach((loop) => void loop.restart());
+  const logoutLoop = createLoop(sendPendingLogout, 'ending a login failed');
+  const loops = [renewalLoop, pushLoop, logoutLoop];
+  const retryRequests = () => [pushLoop, logoutLoop].forEach((loop) => void loop.restart());
 
   const subscriptions = [
     state.subscribe((next, previous) => {
-      if (getLoginAccountId(next) !== getLoginAccountId(previous)) restartLoops();
+      if (getLoginAccountId(next) !== getLoginAccountId(previous)) {
+        loops.forEach((loop) => void loop.restart());
+      }
     }),
     // A renewal also settles a deletion request whose answer was lost.
     realtime.state.subscribe(({ isConnected }, previous) => {
-      if (isConnected && !previous.isConnected) renewalLoop.requestRun();
+      if (isConnected && !previous.isConnected) void renewalLoop.restart();
     }),
     permissions.state.subscribe(({ statuses }, previous) => {
       if (statuses.notifications !== previous.statuses.notifications) void pushLoop.restart();
@@ -85,8 +88,8 @@ export function startLoginUpkeep(dependencies: UpkeepDependencies): Unsubscribe 
       pushToken = token;
       pushLoop.requestRun();
     }),
-    adapters.network.subscribe((isOnline) => isOnline && restartLoops()),
-    adapters.lifecycle.subscribe((isInForeground) => isInForeground && restartLoops()),
+    adapters.network.subscribe((isOnline) => isOnline && retryRequests()),
+    adapters.lifecycle.subscribe((isInForeground) => isInForeground && retryRequests()),
   ];
 
   return () => {

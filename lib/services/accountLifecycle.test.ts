@@ -1,0 +1,281 @@
+import { FakePatch } from '../../dev/fakes/patch/FakePatch';
+import { saveSettings } from '../account/settingsRecord';
+import { saveGlucoseReading } from '../alarms/glucoseAlarms';
+import { readSettings } from '../records/settingsQueries';
+import { createCarbEntry, createReading, saveCarbEntries } from '../sync/testing/records';
+import { MINUTE_MS } from '../units/time';
+import { createTestWorld } from './testing/createTestWorld';
+
+let world;
+
+beforeEach(() => {
+  world = createTestWorld();
+});
+
+afterEach(() => world.stopPhones());
+
+async function logCarbs(phone, grams) {
+  await saveCarbEntries(phone.getRecords(), [createCarbEntry(grams)]);
+  await world.clock.advance(0);
+}
+
+async function logLowReading(phone) {
+  await phone
+    .getRecords()
+    .transact((transaction) =>
+      saveGlucoseReading(transaction, createReading(52), world.clock.getTimeMs()),
+    );
+  await world.clock.advance(0);
+}
+
+const listServerGrams = ({ id }) =>
+  world.server.getRecords(id).carbEntries.map(({ grams }) => grams);
+
+function listStoredData({ adapters }) {
+  return [
+    ...adapters.databases.listNames(),
+    ...adapters.keyValueStorage.items.keys(),
+    ...adapters.secureStorage.items.keys(),
+    ...adapters.notifications.listScheduled(),
+    ...adapters.notifications.listShown(),
+  ];
+}
+
+describe('start-up', () => {
+  test('a new wearer gets default settings in the phone’s time zone', async () => {
+    world.clock.timeZone = 'Europe/Paris';
+    const phone = await world.startPhone();
+    const input = { displayName: 'Ada', email: 'ada@example.com', password: 'ten letters' };
+    await phone.account.signUp({ ...input, role: 'wearer' });
+    await world.clock.advance(0);
+
+    expect(phone.getState()).toMatchObject({ status: 'signedIn', needsPermissionsStep: true });
+    expect(world.server.getRecords(phone.getState().account.id).settings).toMatchObject({
+      maxBolus: 10,
+      carbRatio: null,
+      timeZone: 'Europe/Paris',
+      changedAt: null,
+    });
+  });
+
+  test('a guardian’s phone opens no database', async () => {
+    const phone = await world.startPhoneAs(world.dana);
+
+    expect(phone.getState()).toMatchObject({ status: 'signedIn', wearer: null });
+    expect(phone.adapters.databases.listNames()).toEqual([]);
+  });
+
+  test('opens the stored account offline', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    world.server.setReachable(false);
+    const restarted = await phone.restart();
+
+    expect(restarted.getState()).toMatchObject({ status: 'signedIn', account: world.mia });
+  });
+
+  test('stays signed in while secure storage is unreadable, and uploads afterwards', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    phone.adapters.secureStorage.error = new Error('keychain is locked');
+    const restarted = await phone.restart();
+    await logCarbs(restarted, 40);
+    expect(restarted.getState()).toMatchObject({ status: 'signedIn', isSignInRequired: false });
+
+    phone.adapters.secureStorage.error = null;
+    await world.clock.advance(MINUTE_MS);
+    expect(listServerGrams(world.mia)).toEqual([40]);
+  });
+
+  test('reports unreadable storage as a failure, which a retry clears', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    phone.adapters.keyValueStorage.error = new Error('disk error');
+    const restarted = await phone.restart();
+    expect(restarted.getState().status).toBe('failed');
+
+    phone.adapters.keyValueStorage.error = null;
+    await restarted.account.start();
+    expect(restarted.getState().status).toBe('signedIn');
+  });
+});
+
+async function pairPatch(phone) {
+  const fakePatch = new FakePatch(world.clock);
+  phone.adapters.bluetooth.addPeripheral(fakePatch);
+  const { patch } = phone.getState().wearer;
+  await patch.pair(fakePatch.hwAddress, fakePatch.pairingCode);
+  const segments = [{ startHour: 0, rateUh: 0.8 }];
+  await patch.activateProgram((await patch.saveProgram({ name: 'Weekday', segments })).programId);
+  await world.clock.advance(0);
+  return patch;
+}
+
+test('the background service runs from pairing until sign-out', async () => {
+  const phone = await world.startPhoneAs(world.mia);
+  const { backgroundService } = phone.adapters;
+  expect(backgroundService.isRunning).toBe(false);
+
+  await pairPatch(phone);
+  expect(backgroundService.isRunning).toBe(true);
+
+  await phone.account.signOut();
+  expect(backgroundService.isRunning).toBe(false);
+});
+
+describe('an ended login', () => {
+  test('S3: during a bolus, Cancel works and queued records upload after sign-in', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    const patch = await pairPatch(phone);
+    const entries = { carbsG: null, glucoseMgdl: null, isGlucoseTyped: false };
+    await patch.deliverBolus({ ...entries, units: 5, confirmation: patch.createConfirmation() });
+    await world.endLogins(world.mia);
+    const expectedGrams = Array.from({ length: 12 }, (_, index) => index + 1);
+    for (const grams of expectedGrams) await logCarbs(phone, grams);
+    await world.clock.advance(19_000);
+    await patch.cancelBolus();
+    await phone.signIn(world.mia);
+
+    expect(listServerGrams(world.mia)).toEqual(expectedGrams);
+    expect(world.server.getRecords(world.mia.id)).toMatchObject({
+      boluses: [{ state: 'cancelled', deliveredU: 0.5 }],
+      devices: [{ state: 'active' }],
+    });
+    expect(patch.state.getState().connection).toBe('connected');
+  });
+
+  test('returns to sign-in while alarms keep working, also after a restart', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    await world.endLogins(world.mia);
+    const restarted = await phone.restart();
+    await logLowReading(restarted);
+
+    expect(restarted.getState()).toMatchObject({ status: 'signedOut', isSignInRequired: true });
+    expect(restarted.adapters.alarmSound.isRunning).toBe(true);
+  });
+});
+
+describe('a second phone', () => {
+  test('needs the wearer’s consent', async () => {
+    const firstPhone = await world.startPhoneAs(world.mia);
+
+    await expect(world.startPhoneAs(world.mia)).rejects.toMatchObject({
+      code: 'other_phone_active',
+    });
+    expect(firstPhone.getState().status).toBe('signedIn');
+  });
+
+  test('restores settings, and alarms as silent history', async () => {
+    const firstPhone = await world.startPhoneAs(world.mia);
+    await firstPhone.getRecords().transact((writer) => saveSettings(writer, { maxBolus: 3 }, 1));
+    await logLowReading(firstPhone);
+    const phone = await world.startPhoneAs(world.mia, { replacePhone: true });
+
+    expect((await readSettings(phone.getRecords())).maxBolus).toBe(3);
+    expect(world.server.getRecords(world.mia.id).settings.maxBolus).toBe(3);
+    expect(await phone.getRecords().listRecords('alarms')).toHaveLength(1);
+    expect(phone.adapters.alarmSound.isRunning).toBe(false);
+  });
+
+  test('has no patch, while guardians still see the running one', async () => {
+    await pairPatch(await world.startPhoneAs(world.mia));
+    const phone = await world.startPhoneAs(world.mia, { replacePhone: true });
+    await world.clock.advance(10 * MINUTE_MS);
+
+    expect(phone.getState().wearer.patch.state.getState().patch).toBeNull();
+    expect(world.server.getRecords(world.mia.id).devices).toMatchObject([{ state: 'active' }]);
+  });
+
+  test('stays signed out until its restore has completed', async () => {
+    world.server.getFault = ({ route }) => (route.endsWith('/records') ? 'unreachable' : null);
+    const phone = await world.startPhone();
+
+    await expect(phone.signIn(world.mia)).rejects.toMatchObject({ code: 'network' });
+    expect((await phone.restart()).getState()).toMatchObject({ status: 'signedOut', wearer: null });
+  });
+
+  test('loses no record of either phone when the first one returns', async () => {
+    const firstPhone = await world.startPhoneAs(world.mia);
+    const secondPhone = await world.startPhoneAs(world.mia, { replacePhone: true });
+    await logCarbs(secondPhone, 20);
+    await logCarbs(firstPhone, 10);
+    await firstPhone.signIn(world.mia, { replacePhone: true });
+
+    expect(listServerGrams(world.mia)).toEqual([20, 10]);
+    expect(await firstPhone.getRecords().listRecords('carb_entries')).toHaveLength(2);
+  });
+});
+
+describe('sign-out', () => {
+  test('another account neither sees nor uploads the records left behind', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    world.server.setReachable(false);
+    await logCarbs(phone, 40);
+    phone.queryClient.setQueryData(['records', 'history'], 'Mia’s history');
+    await phone.account.signOut();
+    world.server.setReachable(true);
+    await phone.signIn(world.theo);
+    await world.clock.advance(10 * MINUTE_MS);
+
+    expect(await phone.getRecords().listRecords('carb_entries')).toEqual([]);
+    expect(phone.queryClient.getQueryData(['records', 'history'])).toBeUndefined();
+    expect([listServerGrams(world.mia), listServerGrams(world.theo)]).toEqual([[], []]);
+  });
+
+  test('unsynced records upload at their wearer’s next sign-in', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    world.server.setReachable(false);
+    await logCarbs(phone, 40);
+    await phone.account.signOut();
+    world.server.setReachable(true);
+    await phone.signIn(world.mia);
+
+    expect(listServerGrams(world.mia)).toEqual([40]);
+  });
+
+  test('offline, it ends the login and its pushes after the next start', async () => {
+    const phone = await world.startPhoneAs(world.dana);
+    world.server.setReachable(false);
+    await phone.account.signOut();
+    await phone.stop();
+    world.server.setReachable(true);
+    await phone.restart();
+
+    expect(world.server.data.logins).toEqual([]);
+  });
+});
+
+describe('deletion', () => {
+  const EXPECTED_REMAINDER = ['install-id.v1'];
+
+  test('leaves nothing of the account on the phone or the server', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    await pairPatch(phone);
+    await logLowReading(phone);
+    await phone.account.deleteAccount();
+    await world.clock.advance(MINUTE_MS);
+
+    expect(phone.getState()).toMatchObject({ status: 'signedOut', account: null, wearer: null });
+    expect(listStoredData(phone)).toEqual(EXPECTED_REMAINDER);
+    expect(phone.adapters.alarmSound.isRunning).toBe(false);
+    expect(world.server.data.findUser(world.mia.email)).toBeUndefined();
+  });
+
+  test('erases the phone when the server’s answer is lost', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    world.server.getFault = ({ route }) => (route === 'delete /account' ? 'responseLost' : null);
+    await expect(phone.account.deleteAccount()).rejects.toMatchObject({ code: 'network' });
+    await world.clock.advance(MINUTE_MS);
+
+    expect(listStoredData(phone)).toEqual(EXPECTED_REMAINDER);
+  });
+
+  test('a request that never arrived does not turn a later 401 into an erasure', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    world.server.setReachable(false);
+    await expect(phone.account.deleteAccount()).rejects.toMatchObject({ code: 'network' });
+    world.server.setReachable(true);
+    await world.clock.advance(MINUTE_MS);
+    await world.endLogins(world.mia);
+
+    expect(phone.getState()).toMatchObject({ account: world.mia, isSignInRequired: true });
+    expect(phone.adapters.databases.listNames()).toHaveLength(1);
+  });
+});
