@@ -151,7 +151,8 @@ function renderBasalRates(input: ReportInput): Markup {
 export function renderSummaryPage(analysis: PeriodAnalysis, input: ReportInput): Markup {
   const { unit, records } = input;
   const { noDeliveryDuration } = formatSummaryFigures(analysis, unit);
-  const lowsText = `${analysis.summary.lowCount} under ${formatGlucose(RANGE_LOW_MGDL, unit)}`;
+  const { lowCount } = analysis.summary;
+  const lowsText = `${lowCount || ''} under ${formatGlucose(RANGE_LOW_MGDL, unit)}`;
   return markup`${renderKeyFigures(analysis, input)}
     <div class="halves">
       <div>

@@ -1,0 +1,34 @@
+import type { AmountFigures, Figure, SummaryFigures } from '../../../lib/stats/figures';
+import { formatNumber, parseDecimalInput } from '../../../lib/units/numbers';
+
+/** The amounts that a period leads with: daily averages where it has them, or else its totals. */
+export function getMainAmounts(figures: SummaryFigures): AmountFigures {
+  return figures.daily ?? figures.totals;
+}
+
+/** Subtracts the rounded values, so that the difference agrees with the figures beside it. */
+function calculateChange(current: Figure, previous: Figure): number | null {
+  const [currentValue, previousValue] = [current, previous].map(({ value }) =>
+    parseDecimalInput(value),
+  );
+  if (typeof currentValue !== 'number' || typeof previousValue !== 'number') return null;
+  return Math.round((currentValue - previousValue) * 10) / 10;
+}
+
+/** "+6", "−0.3" or "0". Null when either figure has no number. */
+export function formatChange(current: Figure, previous: Figure): string | null {
+  const change = calculateChange(current, previous);
+  if (change === null) return null;
+  if (change === 0) return '0';
+  return `${change > 0 ? '+' : '−'}${formatNumber(Math.abs(change))}`;
+}
+
+/** "6 lower than the 30 days before" */
+export function describeChange(current: Figure, previous: Figure, dayCount: number): string | null {
+  const change = calculateChange(current, previous);
+  if (change === null) return null;
+  const previousText = dayCount === 1 ? 'the day before' : `the ${dayCount} days before`;
+  if (change === 0) return `Same as ${previousText}`;
+  const direction = change > 0 ? 'higher' : 'lower';
+  return `${formatNumber(Math.abs(change))} ${direction} than ${previousText}`;
+}

@@ -1,0 +1,68 @@
+import { formatFigure, formatSummaryFigures } from '../../../lib/stats/figures';
+import { getPreviousDates } from '../../../lib/stats/period';
+import { usePeriodData } from '../data/usePeriodData';
+import { useWearer } from '../data/useWearer';
+import {
+  DayTableCard,
+  GlucoseByDayCard,
+  InsulinByDayCard,
+  TimeOfDayCard,
+} from '../overview/ChartCards';
+import { ComparisonCard } from '../overview/ComparisonCard';
+import { FigureNotes } from '../overview/FigureNotes';
+import { KeyFigures } from '../overview/KeyFigures';
+import { RangeCard } from '../overview/RangeCard';
+import { EmptyPeriod, PeriodPage } from '../shell/PeriodPage';
+import type { RangeContentProps } from '../shell/RangePage';
+import { Card } from '../ui/Card';
+import { FieldList } from '../ui/FieldList';
+
+function Overview({ range, analysis }: RangeContentProps) {
+  const { unit } = useWearer().settings;
+  // This component mounts with the period's data, so the comparison never delays that data.
+  const previous = usePeriodData(getPreviousDates(range));
+  if (!analysis.summary.hasData) return <EmptyPeriod />;
+
+  const figures = formatSummaryFigures(analysis, unit);
+  const previousAnalysis = previous.data?.analysis;
+  const previousFigures = previousAnalysis?.summary.hasData
+    ? formatSummaryFigures(previousAnalysis, unit)
+    : null;
+  const totals = Object.values(figures.totals).map((figure) => ({
+    label: figure.label,
+    value: formatFigure(figure),
+  }));
+
+  return (
+    <>
+      <KeyFigures
+        figures={figures}
+        previous={{ figures: previousFigures, dayCount: analysis.days.length }}
+      />
+      <FigureNotes figures={figures} />
+      <TimeOfDayCard analysis={analysis} />
+      <div className="card-row">
+        <InsulinByDayCard analysis={analysis} />
+        <RangeCard summary={analysis.summary} figures={figures} />
+      </div>
+      <div className="card-row">
+        <GlucoseByDayCard analysis={analysis} />
+        <Card title="Period totals">
+          <FieldList fields={totals} />
+        </Card>
+      </div>
+      <ComparisonCard
+        range={range}
+        figures={figures}
+        previousFigures={previousFigures}
+        isLoaded={previous.data !== undefined}
+        error={previous.error}
+      />
+      <DayTableCard analysis={analysis} />
+    </>
+  );
+}
+
+export function OverviewPage() {
+  return <PeriodPage title="Overview" Content={Overview} />;
+}
