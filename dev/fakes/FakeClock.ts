@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers';
+
 import type { Clock } from '../../lib/platform/types';
 
 interface Timer {
@@ -5,7 +7,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** Lets every promise that is ready run to completion. */
+/** Lets every promise that is ready run to completion, under Jest's fake timers too. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
