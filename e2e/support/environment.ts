@@ -1,0 +1,9 @@
+const SERVER_PORT = 8180;
+const APP_PORT = 8181;
+
+/** With `E2E_APP_URL`, the tests use servers that are already running. */
+export const IS_EXTERNAL = process.env.E2E_APP_URL !== undefined;
+export const APP_URL = process.env.E2E_APP_URL ?? `http://127.0.0.1:${APP_PORT}`;
+export const SERVER_URL = process.env.E2E_SERVER_URL ?? `http://127.0.0.1:${SERVER_PORT}`;
+/** Ends with a slash. */
+export const PORTAL_URL = process.env.E2E_PORTAL_URL ?? `${SERVER_URL}/portal/`;
