@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   'gifted-charts-core',
   'standard-navigation',
+  'uuid',
 ];
 
 /** Screens and native adapters run once under each phone's preset. */
