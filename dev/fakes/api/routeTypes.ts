@@ -19,9 +19,9 @@ export interface RouteRequest<Body = unknown> {
 }
 
 type Handler<Spec> = Spec extends Operation
-  ? (
-      request: RouteRequest<JsonOf<Spec['requestBody']>>,
-    ) => Spec['responses'] extends { 200: infer Success } ? JsonOf<Success> : void
+  ? Spec['responses'] extends { 200: infer Success }
+    ? (request: RouteRequest<JsonOf<Spec['requestBody']>>) => JsonOf<Success>
+    : (request: RouteRequest<JsonOf<Spec['requestBody']>>) => void
   : never;
 
 /** One handler for each operation of openapi.yaml, keyed like `post /sync`. */

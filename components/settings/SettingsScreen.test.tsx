@@ -1,0 +1,72 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { FakePatch } from '../../dev/fakes/patch/FakePatch';
+import { renderApp } from '../../dev/testing/renderApp';
+
+let app;
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await app.advanceClock(0);
+}
+
+async function editSetting(label, text) {
+  await pressButton(new RegExp(`^${label}:`));
+  fireEvent.changeText(screen.getByLabelText(/^New value/), text);
+  await pressButton('Save');
+}
+
+async function pairPatch({ adapters, services }) {
+  const fakePatch = new FakePatch(adapters.clock);
+  adapters.bluetooth.addPeripheral(fakePatch);
+  const { patch } = services.state.getState().wearer;
+  await patch.pair(fakePatch.hwAddress, fakePatch.pairingCode);
+  const segments = [{ startHour: 0, rateUh: 0.8 }];
+  await patch.activateProgram((await patch.saveProgram({ name: 'Weekday', segments })).programId);
+}
+
+const getUploadedSettings = () => app.server.getRecords(app.account.id).settings;
+
+beforeEach(async () => {
+  app = await renderApp({ role: 'wearer', route: '/settings', beforeRender: pairPatch });
+});
+
+test('saves and uploads a value typed with a decimal comma', async () => {
+  await editSetting('Carb ratio', '12,5');
+
+  expect(screen.getByRole('button', { name: 'Carb ratio: 12.5 g/U' })).toBeOnTheScreen();
+  expect(getUploadedSettings()).toMatchObject({
+    carbRatio: 12.5,
+    changedAt: '2026-03-02T12:00:00.000Z',
+  });
+});
+
+test('raises a maximum only after a confirmation', async () => {
+  await editSetting('Maximum bolus', '15');
+  expect(getUploadedSettings().maxBolus).toBe(10);
+
+  await pressButton('Raise to 15 U');
+  expect(getUploadedSettings().maxBolus).toBe(15);
+});
+
+test('refuses a maximum above its hard cap', async () => {
+  await editSetting('Maximum bolus', '26');
+
+  expect(screen.getByText('Enter 0.05 to 25 U.')).toBeOnTheScreen();
+  expect(getUploadedSettings().maxBolus).toBe(10);
+});
+
+test('refuses a maximum basal below the active program', async () => {
+  await editSetting('Maximum basal', '0.5');
+
+  expect(screen.getByText(/active program reaches 0.8 U\/h/)).toBeOnTheScreen();
+  expect(getUploadedSettings().maxBasal).toBe(2);
+});
+
+test('a change of unit converts what is shown and no stored value', async () => {
+  fireEvent.press(screen.getByRole('radio', { name: 'mmol/L' }));
+  await app.advanceClock(0);
+
+  expect(screen.getByRole('button', { name: 'High alarm: 13.9 mmol/L' })).toBeOnTheScreen();
+  expect(getUploadedSettings()).toMatchObject({ unit: 'mmol', highAlert: 250, changedAt: null });
+});
