@@ -157,8 +157,8 @@ describe('sound', () => {
     expect(adapters.alarmSound.isRunning).toBe(true);
   });
 
-  it('leads from another screen to the danger', async () => {
-    await renderSoundingApp('/preferences');
+  it.each(['/preferences', '/more'])('leads from %s to the danger', async (route) => {
+    await renderSoundingApp(route);
 
     await pressButton('Mia is low · 65 mg/dL. View');
 

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useColors } from '../ui/useColors';
+import { openGuardianHome } from './openGuardianHome';
 import { useIsSignalled } from './useAlertActions';
 import { useSelectedWearer } from './useSelectedWearer';
 
@@ -64,7 +65,7 @@ export function DangerSignal() {
     <View style={[styles.position, { top: insets.top + spacing.xs }]}>
       <Touchable
         aria-label={`${text}. View`}
-        onPress={() => router.dismissTo({ pathname: '/', params })}
+        onPress={() => openGuardianHome(params)}
         style={[styles.bar, { backgroundColor: colors.alarm }]}
       >
         <Icon name="warning" color="onAlarm" />

@@ -15,6 +15,7 @@ import { MessageCard } from '../ui/States';
 import { NotificationsOffBanner } from './HomeNotices';
 import { InviteCard } from './InviteCard';
 import { RequestShareCard } from './NoShareCard';
+import { openGuardianHome } from './openGuardianHome';
 
 interface InviteListProps {
   shares: Share[];
@@ -85,7 +86,7 @@ function InviteList({ shares, onAccepted, onDecline }: InviteListProps) {
 }
 
 function AcceptedInvite({ share: { wearerId, wearerName } }: { share: Share }) {
-  const openWearer = () => router.dismissTo({ pathname: '/', params: { wearerId } });
+  const openWearer = () => openGuardianHome({ wearerId });
   return (
     <Screen title="Invites" footer={<Button label="Go to Home" onPress={openWearer} />}>
       <MessageCard icon="checkmark-circle" tone="inRange" title={`You now follow ${wearerName}`} />
