@@ -65,16 +65,15 @@ export function GlucosePlot(props: PlotProps) {
             fill={colors.inRangeTint}
           />
           {days.map(({ x, lowMgdl, highMgdl }) => (
-            <Line
+            <Rect
               key={x}
-              x1={x}
-              x2={x}
-              y1={getY(lowMgdl)}
-              y2={getY(highMgdl)}
-              stroke={classifyGlucose(lowMgdl, settings) === 'low' ? colors.danger : colors.outline}
-              strokeOpacity={0.4}
-              strokeWidth={barWidth}
-              strokeLinecap="round"
+              x={x - barWidth / 2}
+              y={getY(highMgdl)}
+              width={barWidth}
+              height={getY(lowMgdl) - getY(highMgdl)}
+              rx={Math.min(barWidth / 2, 4)}
+              fill={classifyGlucose(lowMgdl, settings) === 'low' ? colors.danger : colors.outline}
+              fillOpacity={0.45}
             />
           ))}
         </Svg>

@@ -71,7 +71,12 @@ export function PlotLabel({ x, top, color = 'secondary', children }: PlotLabelPr
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    marginTop: 2,
+  },
   valueLabel: { position: 'absolute', left: -6, width: VALUE_AXIS_WIDTH },
   plotLabel: { position: 'absolute', width: LABEL_WIDTH },
 });

@@ -98,7 +98,7 @@ export function PlotBars({ bars, width, height, barWidth, color }: PlotBarsProps
         maxValue={height}
         initialSpacing={0}
         barWidth={barWidth}
-        barBorderRadius={Math.min(barWidth / 2, 4)}
+        barBorderRadius={Math.min(barWidth / 3, 3)}
         frontColor={color}
         disablePress
       />
