@@ -9,7 +9,7 @@ import (
 	"kindose/server/internal/app"
 )
 
-const demoPassword = "kindose-demo" //nolint:gosec // The README publishes it.
+const demoPassword = "kindose-demo"
 
 var (
 	demoGuardian = api.SignUpRequest{Email: "dana@example.com", DisplayName: "Dana", Role: api.RoleGuardian, Password: demoPassword}

@@ -26,7 +26,7 @@ import (
 
 const (
 	// Fixed, so that logins survive a restart.
-	jwtSecret = "kindose-development-secret" //nolint:gosec // It protects only demo data.
+	jwtSecret = "kindose-development-secret"
 	poolSize  = 10
 	// End-to-end tests send every request from one address.
 	rateLimitMultiplier = 1000

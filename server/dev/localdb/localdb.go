@@ -1,4 +1,4 @@
-// Package localdb creates and drops databases for the dev entry, the tests and the benchmark.
+// Package localdb creates and removes the databases and Redis keys of the dev entry, the tests and the benchmark.
 package localdb
 
 import (
@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	defaultURL            = "postgres://localhost:5432/kindose_dev"
+	defaultURL            = "postgres:///kindose_dev"
 	maintenanceDatabase   = "postgres"
 	connectTimeout        = 10 * time.Second
 	duplicateDatabaseCode = "42P04"

@@ -27,11 +27,12 @@ type SMTPSender struct {
 	// URL is smtps:// for implicit TLS or smtp:// for STARTTLS, which only a loopback host may lack.
 	URL         *url.URL
 	FromAddress string
+	Timeout     time.Duration
 }
 
 // Send implements Sender.
 func (s SMTPSender) Send(ctx context.Context, message Message) error {
-	ctx, cancel := context.WithTimeout(ctx, SendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, s.Timeout)
 	defer cancel()
 
 	_, domain, _ := strings.Cut(s.FromAddress, "@")
@@ -75,7 +76,7 @@ func (s SMTPSender) runSession(ctx context.Context, domain, recipient string, co
 	if err := client.Hello(domain); err != nil {
 		return err
 	}
-	if !hasImplicitTLS && !isLoopback(host) {
+	if !hasImplicitTLS && !IsLoopback(host) {
 		if err := client.StartTLS(tlsConfig); err != nil {
 			return fmt.Errorf("STARTTLS: %w", err)
 		}
@@ -110,7 +111,8 @@ func (s SMTPSender) transferMessage(client *smtp.Client, recipient string, conte
 	return nil
 }
 
-func isLoopback(host string) bool {
+// IsLoopback reports whether traffic to host stays on this machine.
+func IsLoopback(host string) bool {
 	address, err := netip.ParseAddr(host)
 	return host == "localhost" || (err == nil && address.IsLoopback())
 }

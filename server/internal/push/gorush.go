@@ -41,6 +41,7 @@ type GorushGateway struct {
 	URL *url.URL
 	// IOSTopic is the app's bundle identifier.
 	IOSTopic string
+	Timeout  time.Duration
 }
 
 type gorushNotification struct {
@@ -61,7 +62,6 @@ type gorushNotification struct {
 type gorushResponse struct {
 	Counts int `json:"counts"`
 	Logs   []struct {
-		ID    string `json:"notif_id"`
 		Type  string `json:"type"`
 		Error string `json:"error"`
 	} `json:"logs"`
@@ -146,7 +146,7 @@ func (g GorushGateway) buildNotification(token Token, notification Notification)
 }
 
 func (g GorushGateway) postNotification(ctx context.Context, notification gorushNotification) (gorushResponse, error) {
-	ctx, cancel := context.WithTimeout(ctx, SendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, g.Timeout)
 	defer cancel()
 
 	var result gorushResponse
