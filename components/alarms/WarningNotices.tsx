@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getAlarmAdvice } from '../../lib/alarms/alarmAdvice';
+import type { AlarmType } from '../../lib/alarms/types';
 import type { Alarm } from '../../lib/api/types';
 import { describeAlarm } from '../../lib/report/alarmText';
 import { radius, spacing } from '../../lib/theme/metrics';
@@ -14,6 +15,11 @@ import { IconButton } from '../ui/IconButton';
 import { showSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
+
+interface WarningNoticesProps {
+  /** Types that the screen already shows in another way. */
+  hiddenTypes: AlarmType[];
+}
 
 /** `alarm` is the newest of `group`, and dismissing it dismisses them all. */
 function WarningNotice({ alarm, group }: { alarm: Alarm; group: Alarm[] }) {
@@ -51,9 +57,10 @@ function WarningNotice({ alarm, group }: { alarm: Alarm; group: Alarm[] }) {
 }
 
 /** One notice for each type of open warning. */
-export function WarningNotices() {
+export function WarningNotices({ hiddenTypes }: WarningNoticesProps) {
   const warnings = useStore(useWearer().alarms.state, (state) => state.warnings);
   const newestByType = new Map(warnings.map((alarm) => [alarm.type, alarm]));
+  hiddenTypes.forEach((type) => newestByType.delete(type));
   return [...newestByType.values()].map((alarm) => (
     <WarningNotice
       key={alarm.type}
