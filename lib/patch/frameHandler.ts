@@ -1,10 +1,11 @@
+import { deriveRecordId } from '../records/recordIds';
 import type { RecordTransaction } from '../records/types';
 import { toIsoTime } from '../units/time';
 import { adoptPatchProgram, saveActiveProgram } from './activeProgram';
 import type { Frame, FrameOf, LoggedEvent } from './codec';
 import { saveAccepted, saveNeverRun } from './commandOutcomes';
 import { reduceEvent } from './eventReducer';
-import { updateLocalState } from './localState';
+import { updateLocalState, type Session } from './localState';
 import type { PairedModel } from './patchModel';
 import { removePatch } from './patchRemoval';
 
@@ -73,6 +74,20 @@ async function applyStatus(
   return isComplete ? 'complete' : 'incomplete';
 }
 
+async function applyAck(transaction: RecordTransaction, session: Session, ack: FrameOf<'ack'>) {
+  if (ack.ok) return saveAccepted(transaction, session, ack.id);
+  if (session.command?.id === ack.id && session.command.status !== 'accepted') {
+    return saveNeverRun(transaction, session, ack.id, 'rejected');
+  }
+  // The patch repeats its answer to an id, so a refused suspend is resent under a new one.
+  const stops = session.stops.map((stop) =>
+    stop.type === 'suspend' && stop.id === ack.id
+      ? { ...stop, id: deriveRecordId('suspend', stop.id) }
+      : stop,
+  );
+  await updateLocalState(transaction, { session: { ...session, stops } });
+}
+
 /** Stores what one frame says. The records and the new `seq` commit together. */
 export async function applyFrame(
   transaction: RecordTransaction,
@@ -88,11 +103,7 @@ export async function applyFrame(
       await saveAccepted(transaction, session, frame.id);
       return 'unchanged';
     case 'ack':
-      if (session.command?.id !== frame.id) return 'unchanged';
-      if (frame.ok) await saveAccepted(transaction, session, frame.id);
-      else if (session.command.status !== 'accepted') {
-        await saveNeverRun(transaction, session, frame.id, 'rejected');
-      }
+      await applyAck(transaction, session, frame);
       return 'unchanged';
     default:
       return applyEvent(transaction, model, frame, nowMs);

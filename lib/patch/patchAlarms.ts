@@ -21,6 +21,7 @@ import {
 import { getExpiresAtMs, hasPatchStopped } from './selectors';
 
 const LOST_CONNECTION_MIN = 15;
+const MAX_STATUS_AGE_MS = 2 * MINUTE_MS;
 const UNCONFIRMED_WARNING_MS = 2 * MINUTE_MS;
 /** How long a failure stays open when no later delivery resolves it. */
 const FAILURE_LIFETIME_MS = 4 * HOUR_MS;
@@ -35,7 +36,7 @@ export interface PlannedAlarm extends Omit<AlarmInput, 'raisedAtMs'> {
 /** The alarm is due at once. */
 const NOW = -Infinity;
 
-function planDeviceAlarms(model: PairedModel, connection: PatchConnection, nowMs: number) {
+function planDeviceAlarms(model: PairedModel): PlannedAlarm[] {
   const { device } = model.paired;
   const alarms: PlannedAlarm[] = [];
   const base = { sourceId: device.id, occurrenceKey: device.id, value: '', dueAtMs: NOW };
@@ -54,39 +55,41 @@ function planDeviceAlarms(model: PairedModel, connection: PatchConnection, nowMs
   if (hasPatchStopped(device)) return alarms;
 
   const expiresAtMs = getExpiresAtMs(device) + getPhoneClockLeadMs(model, device.id);
-  // A connected patch reports its own expiry, which a change of the phone's clock cannot fake.
-  if (expiresAtMs > nowMs || connection !== 'connected') {
-    alarms.push({ ...danger, type: 'patch_expired', dueAtMs: expiresAtMs });
-  }
-  if (device.reservoirU !== null && device.reservoirU < LOW_RESERVOIR_U) {
-    const value = String(device.reservoirU);
-    alarms.push({ ...base, type: 'low_reservoir', severity: 'warning', value });
-  }
+  // These two rest on the phone's clock. Their key lets them recur if that clock was wrong.
+  const occurrenceKey = `${device.id} ${device.lastSeenAt}`;
+  alarms.push({ ...danger, type: 'patch_expired', occurrenceKey, dueAtMs: expiresAtMs });
   alarms.push({
     ...base,
     type: 'lost_connection',
     severity: 'warning',
     value: String(LOST_CONNECTION_MIN),
-    occurrenceKey: `${device.id} ${device.lastSeenAt}`,
+    occurrenceKey,
     dueAtMs: getLastSeenMs(device) + LOST_CONNECTION_MIN * MINUTE_MS,
   });
+  if (device.reservoirU !== null && device.reservoirU < LOW_RESERVOIR_U) {
+    const value = String(device.reservoirU);
+    alarms.push({ ...base, type: 'low_reservoir', severity: 'warning', value });
+  }
   return alarms;
 }
 
 /** Covers the stored command, or else the oldest stop that the patch has not logged. */
 function planUnconfirmedAlarms(model: PairedModel): PlannedAlarm[] {
   const { command, stops } = model.paired.session;
-  const unanswered = command && command.status !== 'accepted' ? command : stops[0];
-  if (!unanswered) return [];
+  const [stop] = stops;
+  const isUnanswered = command !== null && command.status !== 'accepted';
+  const sentAtMs = isUnanswered ? command.sentAtMs : stop?.sentAtMs;
+  if (sentAtMs === undefined) return [];
 
-  const bolus = unanswered === command && command.type === 'bolus' && findActiveBolus(model);
+  const bolus = isUnanswered && command.type === 'bolus' && findActiveBolus(model);
   const alarm = {
     type: 'delivery_failed',
-    sourceId: unanswered.id,
-    occurrenceKey: `${unanswered.id} ${unanswered === command ? 'unconfirmed' : 'stop'}`,
+    // A suspend's id can change, so a stop is named by its time.
+    sourceId: isUnanswered ? command.id : model.paired.device.id,
+    occurrenceKey: isUnanswered ? `${command.id} unconfirmed` : `stop ${sentAtMs}`,
     value: bolus ? `unconfirmed:${bolus.requestedU}` : 'unconfirmed',
   } as const;
-  const timeoutMs = unanswered.sentAtMs + ACK_TIMEOUT_MS;
+  const timeoutMs = sentAtMs + ACK_TIMEOUT_MS;
   return [
     { ...alarm, severity: 'warning', dueAtMs: command?.status === 'unconfirmed' ? NOW : timeoutMs },
     { ...alarm, severity: 'danger', dueAtMs: timeoutMs + UNCONFIRMED_WARNING_MS },
@@ -155,14 +158,23 @@ function planNoDeliveryAlarms(model: PatchModel, nowMs: number): PlannedAlarm[] 
   );
 }
 
-/** Returns the patch's alarms that are due, and those that will be unless the model changes. */
-export function planAlarms(
-  model: PatchModel,
+/**
+ * Returns the time against which deadlines are checked. A connected patch has sent a status within
+ * `MAX_STATUS_AGE_MS`, so any later time comes from a change of the phone's clock.
+ */
+export function getDeadlineTimeMs(
+  { paired }: PatchModel,
   connection: PatchConnection,
   nowMs: number,
-): PlannedAlarm[] {
+) {
+  if (!paired || connection !== 'connected') return nowMs;
+  return Math.min(nowMs, getLastSeenMs(paired.device) + MAX_STATUS_AGE_MS);
+}
+
+/** Returns the patch's alarms that are due, and those that will be unless the model changes. */
+export function planAlarms(model: PatchModel, nowMs: number): PlannedAlarm[] {
   if (!isPaired(model)) return planNoDeliveryAlarms(model, nowMs);
-  const alarms = [...planDeviceAlarms(model, connection, nowMs), ...planUnconfirmedAlarms(model)];
+  const alarms = [...planDeviceAlarms(model), ...planUnconfirmedAlarms(model)];
   // A partly replayed log shows interruptions and failures that ended long ago.
   if (!model.paired.session.hasReplayedLog) return alarms;
   return [...alarms, ...planFailureAlarms(model, nowMs), ...planNoDeliveryAlarms(model, nowMs)];
@@ -172,11 +184,11 @@ export function planAlarms(
 export async function saveDueAlarms(
   transaction: RecordTransaction,
   { paired, removedPatches }: PatchModel,
-  plannedAlarms: PlannedAlarm[],
+  dueAlarms: PlannedAlarm[],
   nowMs: number,
 ): Promise<void> {
   const raisedAlarms = [];
-  for (const alarm of plannedAlarms.filter(({ dueAtMs }) => dueAtMs <= nowMs)) {
+  for (const alarm of dueAlarms) {
     raisedAlarms.push(await raiseAlarm(transaction, { ...alarm, raisedAtMs: nowMs }));
   }
   // A new phone cannot tell whether the cause of a restored alarm has ended until it has replayed.

@@ -57,7 +57,7 @@ export function startPatchLink(
     const hasAnswered = await started.closed;
     if (protocol === started) {
       showDisconnected();
-      // The expiry alarm depends on the connection.
+      // The alarms' deadlines depend on the connection.
       store.refresh();
     }
     return hasAnswered;

@@ -2,7 +2,6 @@ import { CONFIRMATION_LIFETIME_MS } from '../dosing/limits';
 import { createSerialQueue } from '../platform/serialQueue';
 import type { PlatformAdapters } from '../platform/types';
 import type { RecordStore } from '../records/types';
-import { PATCH_SERVICE_UUID } from './codec';
 import { createCommandSender } from './commandSender';
 import { buildBolus, buildResume, buildTempBasal } from './deliveryCommands';
 import { updateLocalState } from './localState';
@@ -46,7 +45,6 @@ export async function startPatchService({
     ...createProgramCommands(adapters, store, sender),
     ...createStopCommands(adapters, store, link),
 
-    scan: (onPatch, onError) => adapters.bluetooth.scan(PATCH_SERVICE_UUID, onPatch, onError),
     pair: (hwAddress, code) => enqueuePairing(() => pairPatch(adapters, store, hwAddress, code)),
     checkStatus: link.reconnectAndReadLog,
 

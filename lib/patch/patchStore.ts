@@ -4,7 +4,7 @@ import type { RecordTable } from '../api/types';
 import type { PlatformAdapters } from '../platform/types';
 import type { RecordStore, RecordTransaction } from '../records/types';
 import { saveUnconfirmed } from './commandOutcomes';
-import { planAlarms, saveDueAlarms, type PlannedAlarm } from './patchAlarms';
+import { getDeadlineTimeMs, planAlarms, saveDueAlarms, type PlannedAlarm } from './patchAlarms';
 import { deriveStoredState, readPatchModel, type PatchModel } from './patchModel';
 import type { PatchState } from './types';
 
@@ -52,15 +52,13 @@ export async function openPatchStore(
     bolusProgressU: 0,
   }));
 
-  function publishModel(nextModel: PatchModel, alarms: PlannedAlarm[], nowMs: number): void {
+  function publishModel(nextModel: PatchModel, dueAlarms: PlannedAlarm[]): void {
     model = nextModel;
     const { patch, ...storedState } = deriveStoredState(model);
     const previous = state.getState();
     const isSameBolus = storedState.activeBolus?.id === previous.activeBolus?.id;
     // Out of range, expiry is shown by time. Only the patch's own report is stored.
-    const isExpired = alarms.some(
-      ({ type, dueAtMs }) => type === 'patch_expired' && dueAtMs <= nowMs,
-    );
+    const isExpired = dueAlarms.some(({ type }) => type === 'patch_expired');
     state.setState({
       ...storedState,
       patch: patch && isExpired ? { ...patch, state: 'expired' } : patch,
@@ -68,25 +66,29 @@ export async function openPatchStore(
     });
   }
 
-  function startAlarmTimer(alarms: PlannedAlarm[], nowMs: number): void {
-    const delaysMs = alarms.map(({ dueAtMs }) => dueAtMs - nowMs).filter((delayMs) => delayMs > 0);
-    cancelAlarmTimer();
-    if (isStopped || delaysMs.length === 0) return;
-    cancelAlarmTimer = clock.startTimer(refresh, Math.min(...delaysMs));
+  async function applyAlarmRules(transaction: RecordTransaction, nowMs: number) {
+    const nextModel = await readPatchModel(transaction, nowMs);
+    const timeMs = getDeadlineTimeMs(nextModel, state.getState().connection, nowMs);
+    const alarms = planAlarms(nextModel, timeMs);
+    const dueAlarms = alarms.filter(({ dueAtMs }) => dueAtMs <= timeMs);
+    await saveDueAlarms(transaction, nextModel, dueAlarms, nowMs);
+    const delaysMs = alarms.map(({ dueAtMs }) => dueAtMs - timeMs).filter((delayMs) => delayMs > 0);
+    return { nextModel, dueAlarms, nextDelayMs: Math.min(...delaysMs) };
   }
 
   async function update<Result>(task: PatchTask<Result>): Promise<Result> {
     if (isStopped) throw new Error('the patch service has stopped');
-    const { result, nextModel, alarms, nowMs } = await records.transact(async (transaction) => {
-      const nowMs = clock.getTimeMs();
-      const result = await task(transaction, await readPatchModel(transaction, nowMs), nowMs);
-      const nextModel = await readPatchModel(transaction, nowMs);
-      const alarms = planAlarms(nextModel, state.getState().connection, nowMs);
-      await saveDueAlarms(transaction, nextModel, alarms, nowMs);
-      return { result, nextModel, alarms, nowMs };
-    });
-    publishModel(nextModel, alarms, nowMs);
-    startAlarmTimer(alarms, nowMs);
+    const { result, nextModel, dueAlarms, nextDelayMs } = await records.transact(
+      async (transaction) => {
+        const nowMs = clock.getTimeMs();
+        const result = await task(transaction, await readPatchModel(transaction, nowMs), nowMs);
+        return { result, ...(await applyAlarmRules(transaction, nowMs)) };
+      },
+    );
+    cancelAlarmTimer();
+    if (!isStopped && nextDelayMs < Infinity)
+      cancelAlarmTimer = clock.startTimer(refresh, nextDelayMs);
+    publishModel(nextModel, dueAlarms);
     return result;
   }
 

@@ -1,5 +1,4 @@
 import { calculateDailyUnits } from '../dosing/basalProgram';
-import type { PatchConnection } from '../dosing/commandChecks';
 import type { LocalNotification } from '../platform/types';
 import { describeAlarm } from '../report/alarmText';
 import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS, SECOND_MS } from '../units/time';
@@ -39,8 +38,8 @@ export const REMINDER_IDS = [
   ...listIndexedIds('no_delivery', PLANNED_HOUR_COUNT),
 ];
 
-function planAlarmFallbacks(model: PatchModel, connection: PatchConnection, nowMs: number) {
-  const alarms = planAlarms(model, connection, nowMs).filter(({ dueAtMs }) => dueAtMs > nowMs);
+function planAlarmFallbacks(model: PatchModel, nowMs: number) {
+  const alarms = planAlarms(model, nowMs).filter(({ dueAtMs }) => dueAtMs > nowMs);
   return alarms.map((alarm): Reminder => {
     const { title, detail } = describeAlarm(alarm, model.settings.unit);
     const index = alarms.filter(({ type }) => type === alarm.type).indexOf(alarm);
@@ -110,13 +109,8 @@ function planReplacementReminders(model: PairedModel, utcOffsetMin: number): Rem
 }
 
 /** Returns the OS notifications that must fire even if the app does not run again. */
-export function planReminders(
-  model: PatchModel,
-  connection: PatchConnection,
-  nowMs: number,
-  utcOffsetMin: number,
-): Reminder[] {
-  const fallbacks = planAlarmFallbacks(model, connection, nowMs);
+export function planReminders(model: PatchModel, nowMs: number, utcOffsetMin: number): Reminder[] {
+  const fallbacks = planAlarmFallbacks(model, nowMs);
   if (!isPaired(model) || hasPatchStopped(model.paired.device)) return fallbacks;
   const replacementReminders = planReplacementReminders(model, utcOffsetMin);
   return [...fallbacks, ...planSuspendReminders(model, nowMs), ...replacementReminders];

@@ -1,6 +1,7 @@
 import { createSerialQueue } from '../platform/serialQueue';
 import type { PlatformAdapters, Unsubscribe } from '../platform/types';
 import { SECOND_MS } from '../units/time';
+import { getDeadlineTimeMs } from './patchAlarms';
 import type { PatchModel } from './patchModel';
 import type { PatchStore } from './patchStore';
 import { planReminders, REMINDER_IDS, type Reminder } from './reminderPlan';
@@ -26,7 +27,9 @@ export function startReminderScheduler(
   async function updateReminders(): Promise<void> {
     const nowMs = clock.getTimeMs();
     const { connection } = store.state.getState();
-    const reminders = planReminders(store.getModel(), connection, nowMs, clock.getUtcOffsetMin());
+    const model = store.getModel();
+    const timeMs = getDeadlineTimeMs(model, connection, nowMs);
+    const reminders = planReminders(model, timeMs, clock.getUtcOffsetMin());
     for (const id of REMINDER_IDS) {
       const reminder = reminders.find((planned) => planned.id === id);
       if (!reminder && remindersById.get(id) !== null) {

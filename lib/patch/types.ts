@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { BasalProgram, BasalSegment, Bolus } from '../api/types';
 import type { Block, CommandContext } from '../dosing/commandChecks';
 import type { TempBasalRequest } from '../dosing/tempBasal';
-import type { BluetoothState, ScannedDevice, Unsubscribe } from '../platform/types';
+import type { BluetoothState } from '../platform/types';
 
 /** Read it through selectors.ts and the checks of lib/dosing/commandChecks.ts. */
 export interface PatchState extends CommandContext {
@@ -74,8 +74,6 @@ export type PairResult =
 export interface PatchService {
   state: StoreApi<PatchState>;
 
-  /** Reports patches in range, repeatedly, until it is unsubscribed. */
-  scan(onPatch: (patch: ScannedDevice) => void, onError: (error: Error) => void): Unsubscribe;
   /** Connects, confirms the code and reads the log. `activateProgram` then starts basal. */
   pair(hwAddress: string, pairingCode: string): Promise<PairResult>;
   /** Ends a reachable patch. Once the patch has logged that, `PatchState.patch` is null. */

@@ -101,6 +101,12 @@ export class FakePatch implements FakePeripheral {
     this.firmware.pump.state.falseReportU = units;
   }
 
+  /** Disarms the next command's fault and returns into range. */
+  clearFaults(): void {
+    this.nextFault = null;
+    this.setInRange(true);
+  }
+
   setInRange(isInRange: boolean): void {
     this.isInRange = isInRange;
     if (!isInRange) this.ports.forEach((port) => port.central.disconnect());

@@ -30,6 +30,7 @@ export async function startPhone(
   const records = await openRecordStore(adapters.databases, ACCOUNT_ID);
   const service = await startPatchService({ adapters, records });
   const getState = service.state.getState;
+  const startNewPhone = () => startPhone(createFakeAdapters({ clock }), patch);
 
   /** Advances the clock until `promise` settles, and no further. */
   async function settle<Result>(promise: Promise<Result>): Promise<Result> {
@@ -100,9 +101,11 @@ export async function startPhone(
       return phone;
     },
 
+    startNewPhone,
+
     /** Returns another phone that holds the records as a restore brings them. */
     async restoreOnNewPhone() {
-      const phone = await startPhone(createFakeAdapters({ clock }), patch);
+      const phone = await startNewPhone();
       for (const table of SYNCED_TABLES) {
         for (const record of await records.listRecords(table)) {
           const restored = table === 'devices' ? { ...record, state: 'removed' } : record;

@@ -1,0 +1,144 @@
+import type { Bolus } from '../../lib/api/types';
+import { buildBasalTimeline, sumBasalUnits } from '../../lib/dosing/basalTimeline';
+import { checkBolusAvailability } from '../../lib/dosing/commandChecks';
+import { getCountedUnits } from '../../lib/dosing/insulinOnBoard';
+import { selectInsulinOnBoard } from '../../lib/patch/selectors';
+import type { PatchState } from '../../lib/patch/types';
+import type { Frame } from '../fakes/patch/PumpModel';
+import type { AppProcess } from './SimulatedPhone';
+import type { World } from './World';
+
+const INSULIN_COMMANDS = ['bolus', 'temp_basal', 'set_basal', 'resume'];
+const INSULIN_ACTION_SEC = 4 * 3600;
+/** A status can be this old when it arrives, which shifts one patch's clock against the next. */
+const TIME_TOLERANCE_SEC = 6;
+/** The patch's hours can start a few seconds late, since `patchTime` comes from a status. */
+const BASAL_TOLERANCE_U = 0.02;
+
+/** Invariants 1 and 5, on the wire: each command that adds insulin was asked for and is sent once. */
+export function watchCommands(world: World): void {
+  const sentIds = new Set<unknown>();
+  world.onCommand = ({ cmd, id }: Frame) => {
+    if (!INSULIN_COMMANDS.includes(String(cmd))) return;
+    if (sentIds.has(id)) return world.reportViolation(1, `${cmd} ${id} was resent`);
+    sentIds.add(id);
+    const request = [...world.requestedCommands].find((requested) => requested.cmd === cmd);
+    if (request) world.requestedCommands.delete(request);
+    else world.reportViolation(5, `${cmd} ${id} was sent without a confirmation`);
+  };
+}
+
+/** Invariant 1, in the patches' own delivery logs. */
+export function checkDeliveries(world: World): void {
+  const deliveredIds = new Set<string>();
+  for (const { id, deliveredMilliunits } of world.patches.flatMap(
+    (patch) => patch.inspect().boluses,
+  )) {
+    const confirmedU = world.confirmedBolusUnits.get(id) ?? -1;
+    if (deliveredIds.has(id) || deliveredMilliunits > Math.round(confirmedU * 1000)) {
+      world.reportViolation(1, `bolus ${id} delivered more than the confirmed ${confirmedU} U`);
+    }
+    deliveredIds.add(id);
+  }
+}
+
+/** Invariant 3. */
+export function checkInsulinOnBoard(world: World, state: PatchState): void {
+  if (checkBolusAvailability(state)) return;
+  let trueU = 0;
+  for (const { boluses, uptimeSec } of world.patches.map((patch) => patch.inspect())) {
+    for (const { startSec, deliveredMilliunits } of boluses) {
+      const elapsedSec = uptimeSec - startSec + TIME_TOLERANCE_SEC;
+      trueU += (deliveredMilliunits / 1000) * Math.max(0, 1 - elapsedSec / INSULIN_ACTION_SEC);
+    }
+  }
+  const shownU = selectInsulinOnBoard(state, world.clock.getTimeMs());
+  if (shownU < trueU) world.reportViolation(3, `${shownU} U on board is below the true ${trueU} U`);
+  if (trueU > 0) world.tally.add('insulin on board compared');
+}
+
+/** Invariant 4. Call it once the patch has been reachable for long enough to reconnect. */
+export function checkStops(world: World): void {
+  for (const { description, hasTakenEffect } of world.stopRequests) {
+    if (!hasTakenEffect()) world.reportViolation(4, `${description} did not take effect`);
+  }
+  world.stopRequests = [];
+}
+
+/** Invariant 5: from event `firstIndex` on, only the current phone has started anything. */
+export function checkController(world: World, firstIndex: number): void {
+  for (const { evt, id, reason } of world.patch.inspect().events.slice(firstIndex)) {
+    const isOwnEnd = (evt === 'delivered' || evt === 'temp_ended') && reason !== 'cancelled';
+    if (typeof id !== 'string' || isOwnEnd || id.startsWith(world.phone.uuidPrefix)) continue;
+    world.reportViolation(5, `the replaced phone caused ${evt} ${id}`);
+  }
+}
+
+function listBolusDifferences(world: World, records: Bolus[], activatedAtMs: number): string[] {
+  const { boluses, events } = world.patch.inspect();
+  const differences = records
+    .filter((record) => getCountedUnits(record) > 0 && !boluses.some(({ id }) => id === record.id))
+    .map((record) => `bolus ${record.id} is counted but never ran`);
+
+  for (const bolus of boluses) {
+    const record = records.find(({ id }) => id === bolus.id);
+    const reportedU = events.find(({ evt, id }) => evt === 'delivered' && id === bolus.id)?.units;
+    const isReportFalse = bolus.isFinished && reportedU !== bolus.deliveredMilliunits / 1000;
+    const isCountedInFull = !bolus.isFinished || isReportFalse;
+    const expectedU =
+      (isCountedInFull ? bolus.requestedMilliunits : bolus.deliveredMilliunits) / 1000;
+    const isEqual =
+      record &&
+      !record.isUnconfirmed &&
+      getCountedUnits(record) === expectedU &&
+      record.hasInvalidReport === isReportFalse &&
+      (record.state === 'delivering') !== bolus.isFinished &&
+      Date.parse(record.startedAt) === activatedAtMs + bolus.startSec * 1000;
+    if (!isEqual) differences.push(`${JSON.stringify(record)} is not ${JSON.stringify(bolus)}`);
+  }
+  return differences;
+}
+
+/** Invariant 2. Call it straight after the app has read the log. */
+export async function checkRecords(world: World, { records, service }: AppProcess): Promise<void> {
+  const device = service.state.getState().patch;
+  if (!device?.activatedAt) return world.reportViolation(2, 'the patch is no longer paired');
+  const truth = world.patch.inspect();
+  const activatedAtMs = Date.parse(device.activatedAt);
+  const filter = { where: { deviceId: device.id } };
+  const differences = listBolusDifferences(
+    world,
+    await records.listRecords('boluses', filter),
+    activatedAtMs,
+  );
+
+  const range = { startMs: activatedAtMs, endMs: activatedAtMs + truth.uptimeSec * 1000 };
+  const timeline = buildBasalTimeline(await records.listRecords('basal_events', filter), range);
+  const basalU = sumBasalUnits(timeline, range);
+  if (Math.abs(basalU - truth.basalMilliunits / 1000) > BASAL_TOLERANCE_U) {
+    differences.push(`basal total ${basalU} U is not ${truth.basalMilliunits / 1000} U`);
+  }
+
+  const tempBasals = await records.listRecords('temp_basals', filter);
+  const activePrograms = await records.listRecords('basal_programs', { where: { active: true } });
+  const pairs = {
+    state: [device.state, truth.mode],
+    'temporary basals': [
+      tempBasals.map(({ id, percent, state }) => [id, percent, state === 'running']).sort(),
+      truth.events
+        .filter(({ evt }) => evt === 'temp_started')
+        .map(({ id, percent }) => [id, percent, id === truth.temp?.id])
+        .sort(),
+    ],
+    'active programs': [
+      activePrograms.map(({ segments }) => segments),
+      truth.program ? [truth.program.segments] : [],
+    ],
+  };
+  for (const [name, values] of Object.entries(pairs)) {
+    const [recorded, logged] = values.map((value) => JSON.stringify(value));
+    if (recorded !== logged) differences.push(`${name} ${recorded} is not ${logged}`);
+  }
+  differences.forEach((difference) => world.reportViolation(2, difference));
+  world.tally.add('records compared with the log');
+}

@@ -1,0 +1,127 @@
+import type { Bolus } from '../../lib/api/types';
+import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
+import * as faults from './faultActions';
+import { checkDeliveries, checkInsulinOnBoard, watchCommands } from './invariants';
+import * as scenarios from './scenarios';
+import type { AppProcess } from './SimulatedPhone';
+import { Tally, type TallyName } from './tally';
+import * as wearer from './wearerActions';
+import { World } from './World';
+
+const STEP_COUNT = 24;
+const PAUSES_MS = [
+  0,
+  0,
+  0,
+  300,
+  SECOND_MS,
+  3 * SECOND_MS,
+  11 * SECOND_MS,
+  45 * SECOND_MS,
+  3 * MINUTE_MS,
+];
+/** Link failures and malformed frames are logged by design. Anything else is a defect. */
+const EXPECTED_LOG_PATTERN = /^(patch frame refused|writing patch command|pa\w+ connection failed)/;
+
+type Action = (world: World, app: AppProcess) => void | Promise<void>;
+
+const WEIGHTED_ACTIONS: [Action, number][] = [
+  [wearer.deliverBolus, 20],
+  [wearer.cancelBolus, 7],
+  [wearer.startTempBasal, 5],
+  [wearer.stopTempBasal, 3],
+  [wearer.activateNewProgram, 3],
+  [wearer.editActiveProgram, 2],
+  [wearer.updatePatchTime, 2],
+  [wearer.suspend, 2],
+  [wearer.resume, 5],
+  [faults.setFrameFaults, 5],
+  [faults.faultNextCommand, 12],
+  [faults.breakConnection, 5],
+  [faults.killApp, 8],
+  [faults.changePhoneClock, 3],
+  [faults.sendMalformedFrame, 1],
+  [faults.damagePatchDuringBolus, 1],
+  [faults.leaveForDays, 1],
+  [scenarios.recoverAndCompare, 5],
+  [scenarios.replacePatch, 3],
+  [scenarios.uploadRecords, 3],
+  [scenarios.takeOver, 2],
+];
+const ACTIONS = WEIGHTED_ACTIONS.flatMap(([action, weight]) => Array<Action>(weight).fill(action));
+
+export interface FailedRun {
+  seed: number;
+  violations: string[];
+  trace: string[];
+}
+
+function listBolusOutcomes(bolus: Bolus, wasUnconfirmed: boolean): TallyName[] {
+  if (bolus.isUnconfirmed) return ['unconfirmed bolus left on a removed patch'];
+  if (bolus.stopReason === 'not_received') return ['unconfirmed bolus had not run'];
+  if (bolus.stopReason === 'rejected') return ['bolus rejected by the patch'];
+  const outcomes: TallyName[] = wasUnconfirmed ? ['unconfirmed bolus had run'] : [];
+  if (bolus.hasInvalidReport) outcomes.push('bolus with an invalid report');
+  if (bolus.state === 'failed') outcomes.push('bolus cut short by the patch');
+  if (bolus.state === 'completed' || bolus.state === 'cancelled')
+    outcomes.push(`bolus ${bolus.state}`);
+  return outcomes;
+}
+
+async function countOutcomes(world: World, { records }: AppProcess): Promise<void> {
+  const { tally, unconfirmedBolusIds } = world;
+  for (const bolus of await records.listRecords('boluses')) {
+    listBolusOutcomes(bolus, unconfirmedBolusIds.has(bolus.id)).forEach((name) => tally.add(name));
+  }
+  for (const { state } of await records.listRecords('temp_basals')) {
+    if (state !== 'running') tally.add(`temporary basal ${state}`);
+  }
+  for (const { reason } of await records.listRecords('basal_events')) {
+    if (reason === 'user') tally.add('patch suspended');
+    if (reason === 'occluded' || reason === 'empty' || reason === 'expired')
+      tally.add(`patch ${reason}`);
+  }
+}
+
+async function runSteps(world: World): Promise<void> {
+  watchCommands(world);
+  world.onLaunch = (app) =>
+    app.service.state.subscribe((state) => {
+      if (app !== world.phone.app) return;
+      if (state.activeBolus?.isUnconfirmed) world.unconfirmedBolusIds.add(state.activeBolus.id);
+      checkInsulinOnBoard(world, state);
+    });
+  world.addPhone();
+  await scenarios.startNewPatch(world);
+
+  for (let step = 0; step < STEP_COUNT && world.violations.length === 0; step++) {
+    const action = world.choose(ACTIONS);
+    const pauseMs = world.choose(PAUSES_MS);
+    world.trace.push(`${world.clock.getElapsedMs()} ms: ${action.name}`);
+    await action(world, await world.openApp());
+    await world.clock.advance(pauseMs);
+    if (world.phone.app) checkInsulinOnBoard(world, world.phone.app.service.state.getState());
+  }
+
+  await scenarios.recoverAndCompare(world);
+  checkDeliveries(world);
+  await countOutcomes(world, await world.openApp());
+  for (const { message, error } of world.phones.flatMap((phone) => phone.logger.entries)) {
+    if (!EXPECTED_LOG_PATTERN.test(message)) world.violations.push(`${message}: ${String(error)}`);
+  }
+}
+
+/** Runs the seeds from `firstSeed` on. A seed always gives the same run. */
+export async function runSimulation(firstSeed: number, runCount: number) {
+  const tally = new Tally();
+  const failedRuns: FailedRun[] = [];
+  for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
+    const world = new World(seed, tally);
+    await runSteps(world);
+    world.phones.forEach((phone) => phone.dispose());
+    const { violations, trace } = world;
+    if (violations.length > 0)
+      failedRuns.push({ seed, violations: [...new Set(violations)], trace });
+  }
+  return { tally, failedRuns };
+}
