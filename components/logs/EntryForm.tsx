@@ -75,16 +75,19 @@ export function EntryForm({
       const entry = buildEntry({ id, amount: value, at: toIsoTime(timeMs ?? savedAtMs) });
       return saveManualEntry(records, entry, savedAtMs);
     },
-    onSuccess(_result, value) {
-      allowLeaving();
-      closeScreen();
-      showSnackbar(`${describeAmount(value)} saved`);
-    },
   });
 
   function submit() {
     setWasSubmitted(true);
-    if (amount.isValid && !timeError) save.mutate(amount.value);
+    if (!amount.isValid || timeError) return;
+    // A callback given here runs for the last call only, so a double tap closes one screen.
+    save.mutate(amount.value, {
+      onSuccess() {
+        allowLeaving();
+        closeScreen();
+        showSnackbar(`${describeAmount(amount.value)} saved`);
+      },
+    });
   }
 
   const footer = (

@@ -4,13 +4,13 @@ import { useEffect, useRef } from 'react';
 
 import type { Role } from '../../lib/api/types';
 import type { NotificationTap } from '../../lib/platform/types';
+import { openGuardianHome } from '../guardian/openGuardianHome';
 import { useServices } from '../hooks/useServices';
 
 function openTappedNotification(tap: NotificationTap, role: Role): void {
   if (tap.type === 'local') return router.navigate(tap.route);
-  const { kind, wearerId, alertId } = tap.data;
-  if (role === 'guardian') router.dismissTo({ pathname: '/', params: { wearerId, alertId } });
-  else if (kind === 'share_ended') router.navigate('/sharing');
+  if (role === 'guardian') openGuardianHome(tap.data);
+  else if (tap.data.kind === 'share_ended') router.navigate('/sharing');
 }
 
 /** Opens tapped notifications. `role` is null until the signed-in routes are available. */
