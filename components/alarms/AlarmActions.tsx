@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
-import type { Alarm, Bolus } from '../../lib/api/types';
+import type { Alarm } from '../../lib/api/types';
 import { parseDeliveryFailure } from '../../lib/report/alarmText';
 import { formatDose } from '../../lib/units/insulin';
-import { formatNumber } from '../../lib/units/numbers';
 import { useAppState, useWearer } from '../hooks/useServices';
+import { usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { useIsShortScreen } from './AlarmLayout';
 
 function getFollowUp(alarm: Alarm): { label: string; href: Href } | null {
   switch (alarm.type) {
@@ -26,12 +26,6 @@ function getFollowUp(alarm: Alarm): { label: string; href: Href } | null {
     default:
       return null;
   }
-}
-
-function getCancelLabel({ isUnconfirmed, requestedU }: Bolus, progressU: number): string {
-  // Whether any of an unconfirmed bolus has gone in is unknown.
-  if (isUnconfirmed) return 'Cancel bolus';
-  return `Cancel bolus (${formatNumber(progressU)} of ${formatDose(requestedU)})`;
 }
 
 function ActionMessage({ text }: { text: string }) {
@@ -52,7 +46,8 @@ function ActionMessage({ text }: { text: string }) {
 /** The buttons of a danger. They stay in view while its text scrolls. */
 export function AlarmActions({ alarm }: { alarm: Alarm }) {
   const { alarms, patch } = useWearer();
-  const { activeBolus, bolusProgressU, pendingStops } = useStore(patch.state);
+  const { activeBolus, pendingStops } = usePatchState();
+  const isShortScreen = useIsShortScreen();
   const canNavigate = useAppState((state) => state.status === 'signedIn');
   const [isConfirmingInjections, setIsConfirmingInjections] = useState(false);
   const action = useMutation({ mutationFn: (run: () => Promise<void>) => run() });
@@ -95,7 +90,9 @@ export function AlarmActions({ alarm }: { alarm: Alarm }) {
       {activeBolus && (
         <Button
           label={
-            pendingStops.bolus ? 'Cancelling bolus…' : getCancelLabel(activeBolus, bolusProgressU)
+            pendingStops.bolus
+              ? 'Cancelling bolus…'
+              : `Cancel ${formatDose(activeBolus.requestedU)} bolus`
           }
           icon="stop-circle"
           variant="onAlarmOutline"
@@ -112,6 +109,7 @@ export function AlarmActions({ alarm }: { alarm: Alarm }) {
       {followUp && (
         <Button
           label={followUp.label}
+          isCompact={isShortScreen}
           variant="onAlarmOutline"
           onPress={() => action.mutate(() => acknowledgeAlarm(followUp.href))}
         />

@@ -10,7 +10,8 @@ import { useColors } from '../ui/useColors';
 import { useIsLargeText } from '../ui/useTextScale';
 
 interface AlarmLayoutProps {
-  icon: IconName;
+  /** Decoration, which gives way when space is short. */
+  icon?: IconName;
   title: string;
   /** The one large figure. */
   value?: string;
@@ -24,7 +25,11 @@ interface AlarmLayoutProps {
 /** A tap that was meant for the previous screen or alarm must not acknowledge this one. */
 export const TOUCH_DELAY_MS = 700;
 
-const MIN_HEIGHT_FOR_ICON = 700;
+const SHORT_SCREEN_HEIGHT = 700;
+
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+}
 
 /** A darker block on the alarm's surface. */
 export function AlarmPanel({ children }: { children: ReactNode }) {
@@ -45,8 +50,8 @@ export function AlarmLayout({
   const { clock } = useServices().adapters;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const hasRoomForIcon = !useIsLargeText() && height >= MIN_HEIGHT_FOR_ICON;
+  const isShortScreen = useIsShortScreen();
+  const hasRoomForIcon = !useIsLargeText() && !isShortScreen;
   const [isTouchable, setIsTouchable] = useState(false);
   const announcement = `Alarm. ${title} ${value ?? ''}`.trim();
 
@@ -68,7 +73,7 @@ export function AlarmLayout({
           </View>
         ) : null}
         <View role="alert" style={styles.summary}>
-          {hasRoomForIcon && (
+          {icon && hasRoomForIcon && (
             <View style={styles.halo}>
               <View style={[styles.haloRing, { backgroundColor: colors.onAlarm }]} />
               <View style={[styles.disc, { backgroundColor: colors.onAlarm }]}>
@@ -80,7 +85,7 @@ export function AlarmLayout({
             {title}
           </Text>
           {value ? (
-            <Text variant="giant" color="onAlarm" align="center">
+            <Text variant={isShortScreen ? 'display' : 'giant'} color="onAlarm" align="center">
               {value}
             </Text>
           ) : null}

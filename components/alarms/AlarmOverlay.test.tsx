@@ -70,6 +70,12 @@ describe('a danger', () => {
     expect(getAlarm().getByText('3.6')).toBeOnTheScreen();
   });
 
+  it('stays open and shows a newer reading that is in range', async () => {
+    await saveReading(65, 20 * MINUTE_MS);
+    await saveReading(104);
+    expect(getAlarm().getByText('Newer reading: 104 mg/dL, just now')).toBeOnTheScreen();
+  });
+
   it('closes and uploads the acknowledgement', async () => {
     await saveReading(65);
     await pressAlarmButton('Acknowledge');
@@ -156,7 +162,7 @@ describe('with a patch', () => {
     });
     await app.advanceClock(10_000);
     await saveReading(60);
-    await pressAlarmButton('Cancel bolus (0.25 of 6 U)');
+    await pressAlarmButton('Cancel 6 U bolus');
     expect(await records.listRecords('boluses')).toMatchObject([
       { state: 'cancelled', deliveredU: 0.25 },
     ]);

@@ -4,11 +4,11 @@ import { DEVICE_PERMISSIONS } from '../../lib/account/permissionsService';
 import { formatCount } from '../../lib/units/numbers';
 import { useServices } from '../hooks/useServices';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { showSnackbar } from '../ui/Snackbar';
+import { Text } from '../ui/Text';
 import type { AlertCheck, AlertFix } from './alertChecks';
 
 const STATUS_TONES = { passed: 'inRange', failed: 'danger', unknown: 'warning' } as const;
@@ -27,63 +27,52 @@ function CheckRow({ check: { title, icon, status, detail, fix } }: { check: Aler
     onError: () =>
       showSnackbar('That setting couldn’t be opened. Look for it in your phone’s settings.'),
   });
-  const label = status === 'failed' ? 'Fix' : 'Open';
-  const trailing = fix ? (
-    <Button
-      label={label}
-      accessibilityLabel={`${label} ${title}`}
-      variant="accent"
-      isCompact
-      onPress={() => fixing.mutate(fix)}
-    />
-  ) : (
-    status === 'passed' && <Icon name="checkmark-circle" color="inRange" />
+  const row = { icon, title, detail, tone: STATUS_TONES[status] };
+  if (!fix) {
+    return (
+      <Row
+        {...row}
+        trailing={status === 'passed' && <Icon name="checkmark-circle" color="inRange" />}
+      />
+    );
+  }
+  const action = (
+    <Text weight="bold" color="brand">
+      {status === 'failed' ? 'Fix' : 'Open'}
+    </Text>
   );
+  return <Row {...row} trailing={action} onPress={() => fixing.mutate(fix)} />;
+}
+
+export function AlertCheckList({ checks }: { checks: AlertCheck[] }) {
+  if (checks.length === 0) return null;
   return (
-    <Row
-      icon={icon}
-      tone={STATUS_TONES[status]}
-      title={title}
-      detail={detail}
-      trailing={trailing}
-    />
+    <RowGroup>
+      {checks.map((check) => (
+        <CheckRow key={check.title} check={check} />
+      ))}
+    </RowGroup>
   );
 }
 
-/** The verdict, then what needs attention, then what passed. */
-export function AlertCheckList({ checks }: { checks: AlertCheck[] }) {
+export function AlertCheckVerdict({ checks }: { checks: AlertCheck[] }) {
   const failedCount = checks.filter(({ status }) => status === 'failed').length;
-  const groups = {
-    attention: checks.filter(({ status }) => status !== 'passed'),
-    passed: checks.filter(({ status }) => status === 'passed'),
-  };
+  if (failedCount === 0) {
+    return (
+      <Banner
+        tone="inRange"
+        icon="shield-checkmark"
+        title="No problems found"
+        message="Run a test to be sure that it’s loud enough."
+      />
+    );
+  }
   return (
-    <>
-      {failedCount > 0 ? (
-        <Banner
-          tone="danger"
-          icon="warning"
-          title={`${formatCount(failedCount, 'thing')} could stop an alarm`}
-          message="Fix what’s marked below, then run a test."
-        />
-      ) : (
-        <Banner
-          tone="inRange"
-          icon="shield-checkmark"
-          title="No problems found"
-          message="Run a test to be sure that it’s loud enough."
-        />
-      )}
-      {Object.entries(groups).map(
-        ([name, group]) =>
-          group.length > 0 && (
-            <RowGroup key={name}>
-              {group.map((check) => (
-                <CheckRow key={check.title} check={check} />
-              ))}
-            </RowGroup>
-          ),
-      )}
-    </>
+    <Banner
+      tone="danger"
+      icon="warning"
+      title={`${formatCount(failedCount, 'thing')} could stop an alarm`}
+      message="Fix what’s listed below, then run a test."
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import type { BluetoothState } from '../../lib/platform/types';
 import { groupShares } from '../../lib/sharing/shares';
@@ -7,8 +7,9 @@ import { useBluetoothState } from '../devices/useBluetoothState';
 import { useAccount, useAppState, usePermissions, useServices } from '../hooks/useServices';
 import { useShares } from '../sharing/useShares';
 import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/SectionHeader';
 import { QueryContent } from '../ui/States';
-import { AlertCheckList } from './AlertCheckList';
+import { AlertCheckList, AlertCheckVerdict } from './AlertCheckList';
 import { evaluateAlertChecks } from './alertChecks';
 import { GuardianReachability } from './GuardianReachability';
 import { GuardianTestCard, WearerTestCard } from './TestAlertCards';
@@ -16,9 +17,11 @@ import { GuardianTestCard, WearerTestCard } from './TestAlertCards';
 interface PhoneChecksProps {
   bluetoothState: BluetoothState | null;
   isPushRegistered: boolean | null;
+  /** Shown between the problems and the checks that passed. */
+  children: ReactNode;
 }
 
-function PhoneChecks(roleConditions: PhoneChecksProps) {
+function PhoneChecks({ children, ...roleConditions }: PhoneChecksProps) {
   const { lifecycle, notifications } = useServices().adapters;
   const notificationPermission = usePermissions().statuses.notifications;
   const isOnline = useAppState((state) => state.isOnline);
@@ -37,37 +40,42 @@ function PhoneChecks(roleConditions: PhoneChecksProps) {
   );
 
   const conditions = { notificationPermission, isOnline, isSignInRequired, ...roleConditions };
+  const checks = capabilities.data
+    ? evaluateAlertChecks({ ...capabilities.data, ...conditions })
+    : [];
+  const passedChecks = checks.filter(({ status }) => status === 'passed');
   return (
-    <QueryContent
-      query={capabilities}
-      errorTitle="Couldn’t read your phone’s settings"
-      errorMessage="You can still run the test below."
-    >
-      {(data) => <AlertCheckList checks={evaluateAlertChecks({ ...data, ...conditions })} />}
-    </QueryContent>
+    <>
+      <QueryContent
+        query={capabilities}
+        errorTitle="Couldn’t read your phone’s settings"
+        errorMessage="You can still run the test below."
+      >
+        {() => <AlertCheckVerdict checks={checks} />}
+      </QueryContent>
+      <AlertCheckList checks={checks.filter(({ status }) => status !== 'passed')} />
+      {children}
+      {passedChecks.length > 0 && <SectionHeader title="Checked on this phone" />}
+      <AlertCheckList checks={passedChecks} />
+    </>
   );
 }
 
 function WearerAlertCheck() {
   return (
-    <>
-      <PhoneChecks bluetoothState={useBluetoothState()} isPushRegistered={null} />
+    <PhoneChecks bluetoothState={useBluetoothState()} isPushRegistered={null}>
       <WearerTestCard />
       <GuardianReachability />
-    </>
+    </PhoneChecks>
   );
 }
 
 function GuardianAlertCheck() {
   const [activeShare] = groupShares(useShares().data ?? []).active;
   return (
-    <>
-      <PhoneChecks
-        bluetoothState={null}
-        isPushRegistered={activeShare?.isGuardianReachable ?? null}
-      />
+    <PhoneChecks bluetoothState={null} isPushRegistered={activeShare?.isGuardianReachable ?? null}>
       <GuardianTestCard />
-    </>
+    </PhoneChecks>
   );
 }
 

@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { getAlarmAdvice } from '../../lib/alarms/alarmAdvice';
 import type { AlarmType } from '../../lib/alarms/types';
 import type { Alarm } from '../../lib/api/types';
 import { selectInsulinOnBoard } from '../../lib/patch/selectors';
 import { describeAlarm, getAlarmGlucose } from '../../lib/report/alarmText';
-import { formatReadingValue, GLUCOSE_UNIT_LABELS } from '../../lib/units/glucose';
+import { formatReading, formatReadingValue, GLUCOSE_UNIT_LABELS } from '../../lib/units/glucose';
 import { formatDose } from '../../lib/units/insulin';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { useWearer } from '../hooks/useServices';
+import { usePatchState } from '../patch/usePatchState';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { AlarmActions } from './AlarmActions';
@@ -36,34 +36,44 @@ const ICONS: Record<AlarmType, IconName> = {
 const SOURCE_LABELS = { meter: 'from your meter', manual: 'entered by you' };
 const LIMIT_LABELS = { low: 'Too low to measure', high: 'Too high to measure' };
 
-function useReadingSource({ sourceId }: Alarm): string | null {
+/** Returns the reading that caused a glucose alarm, and the latest one if that is newer. */
+function useAlarmReadings({ sourceId }: Alarm) {
   const { records } = useWearer();
-  const { data: reading } = useQuery({
-    queryKey: ['records', 'alarmReading', sourceId],
-    queryFn: () => (sourceId ? records.getRecord('glucose_readings', sourceId) : null),
-  });
-  return reading ? SOURCE_LABELS[reading.source] : null;
+  return useQuery({
+    queryKey: ['records', 'alarmReadings', sourceId],
+    async queryFn() {
+      const reading = sourceId ? await records.getRecord('glucose_readings', sourceId) : null;
+      if (!reading) return null;
+      const [latest] = await records.listRecords('glucose_readings', {
+        isNewestFirst: true,
+        limit: 1,
+      });
+      return { reading, newerReading: latest?.id === reading.id ? undefined : latest };
+    },
+  }).data;
 }
 
 export function DangerAlarm({ alarm, queuedAlarms }: DangerAlarmProps) {
   const nowMs = useNowMs();
-  const patchState = useStore(useWearer().patch.state);
-  const source = useReadingSource(alarm);
+  const patchState = usePatchState();
+  const { reading, newerReading } = useAlarmReadings(alarm) ?? {};
   const { unit } = patchState.settings;
   const { title, detail } = describeAlarm(alarm, unit);
   const advice = getAlarmAdvice(alarm);
   const glucose = getAlarmGlucose(alarm);
   const insulinOnBoardU = glucose ? selectInsulinOnBoard(patchState, nowMs) : 0;
   const [nextAlarm] = queuedAlarms;
+  const isCrowded = Boolean(glucose && (nextAlarm ?? newerReading ?? patchState.activeBolus));
 
   const unitLabel = glucose?.meterLimit
     ? LIMIT_LABELS[glucose.meterLimit]
     : GLUCOSE_UNIT_LABELS[unit];
+  const source = reading && !reading.meterLimit && SOURCE_LABELS[reading.source];
   const origin = [source, formatAge(alarm.raisedAt, nowMs)].filter(Boolean).join(' ');
 
   return (
     <AlarmLayout
-      icon={ICONS[alarm.type]}
+      icon={isCrowded ? undefined : ICONS[alarm.type]}
       title={title}
       value={glucose ? formatReadingValue(glucose, unit) : undefined}
       caption={`${glucose ? unitLabel : detail} · ${origin}`}
@@ -73,6 +83,14 @@ export function DangerAlarm({ alarm, queuedAlarms }: DangerAlarmProps) {
       }
       actions={<AlarmActions alarm={alarm} />}
     >
+      {newerReading && (
+        <AlarmPanel>
+          <Text weight="bold" color="onAlarm" align="center">
+            Newer reading: {formatReading(newerReading, unit)},{' '}
+            {formatAge(newerReading.takenAt, nowMs)}
+          </Text>
+        </AlarmPanel>
+      )}
       <AlarmPanel>
         <Text weight="bold" color="onAlarm">
           {advice.heading}

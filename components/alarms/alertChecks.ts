@@ -70,7 +70,7 @@ const CHECK_DEFINITIONS: CheckDefinition[] = [
     title: 'Battery limits',
     icon: 'battery-half',
     fix: 'battery',
-    passedText: 'Kindose can run in the background',
+    passedText: 'Runs in the background',
     failedText: 'Your phone may stop Kindose. Set it to unrestricted.',
     isPassed: ({ isBatteryUnrestricted }) => isBatteryUnrestricted,
   },

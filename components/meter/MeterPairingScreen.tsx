@@ -85,11 +85,7 @@ export function MeterPairingScreen() {
       );
       return (
         <Screen {...HEADER} footer={footer}>
-          <StepIndicator
-            stepNumber={2}
-            stepCount={STEP_COUNT}
-            title="Your meter isn’t paired yet"
-          />
+          <StepIndicator stepNumber={2} stepCount={STEP_COUNT} title="Not paired yet" />
           <MessageCard
             illustration={<MeterIllustration tone="warning" />}
             title={`Couldn’t pair ${getScannedDeviceName(step.device, 'meter')}`}
@@ -112,16 +108,12 @@ export function MeterPairingScreen() {
             }
           />
           <RowGroup>
-            <Row
-              icon="flash"
-              title="Test as usual"
-              detail="Readings arrive when your phone is nearby"
-            />
+            <Row icon="flash" title="Test as usual" detail="Keep your phone nearby" />
             <Row
               icon="notifications"
               tone="danger"
-              title="Lows and highs sound an alarm"
-              detail="Your guardians are alerted too"
+              title="Lows and highs alarm"
+              detail="Any guardians are alerted too"
             />
           </RowGroup>
         </Screen>

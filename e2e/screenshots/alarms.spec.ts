@@ -3,6 +3,8 @@ import { captureScreen, createUser, expect, linkGuardian, test } from '../suppor
 
 async function captureAlarm(page, expectedText, name, options = {}) {
   await expect(page.getByTestId('alarm-screen')).toContainText(expectedText);
+  // The browser draws a focus ring on a modal's first button, and a phone does not.
+  await page.addStyleTag({ content: ':focus-visible { outline: none }' });
   await captureScreen(page, `alarms/${name}`, options);
 }
 
@@ -96,7 +98,6 @@ test('a wearer’s alert check', async ({ wearer }) => {
 
   await page.getByRole('radio', { name: 'In 1 min' }).click();
   await page.getByRole('button', { name: 'Sound a test alarm' }).click();
-  await page.getByText('Test their phones').scrollIntoViewIfNeeded();
   await captureScreen(page, 'alert-check/test-scheduled');
   await simulator.advanceClock(MINUTE_MS);
   await captureAlarm(page, 'Test alarm', 'test');
@@ -105,7 +106,7 @@ test('a wearer’s alert check', async ({ wearer }) => {
 test('a guardian’s alert check', async ({ guardian: { page, simulator } }) => {
   await simulator.navigate('/alert-check');
   await page.getByRole('button', { name: 'Send me a test alert' }).click();
-  await page.getByText('The test arrived').scrollIntoViewIfNeeded();
+  await expect(page.getByText('The test arrived')).toBeVisible();
   await captureScreen(page, 'alert-check/guardian');
 
   await simulator.setPermission('notifications', 'denied');
@@ -117,6 +118,6 @@ test('a guardian’s alert check', async ({ guardian: { page, simulator } }) => 
       isLowPowerMode: true,
     },
   });
-  await page.getByText('3 things could stop an alarm').scrollIntoViewIfNeeded();
+  await expect(page.getByText('3 things could stop an alarm')).toBeVisible();
   await captureScreen(page, 'alert-check/problems', { hasVariants: true });
 });
