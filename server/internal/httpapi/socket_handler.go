@@ -31,7 +31,7 @@ func (h *Handlers) OpenEventSocket(ctx context.Context, _ api.OpenEventSocketReq
 		return nil, problem.New(api.ProblemCodeInvalidRequest, "%v", err)
 	}
 	// Returning releases the HTTP server's buffers for this connection.
-	go h.Hub.ServeSocket(connection, h.authenticateSocket) //nolint:contextcheck // The socket outlives the request.
+	go h.Hub.ServeSocket(connection, h.authenticateSocket)
 	return nil, nil
 }
 
