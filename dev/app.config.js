@@ -16,5 +16,4 @@ module.exports = {
   ios: { ...config.ios, bundleIdentifier: DEV_APP_ID },
   android: { ...config.android, package: DEV_APP_ID },
   web: { output: 'single', favicon: '../assets/favicon.png' },
-  extra: { serverPort: process.env.PORT ?? '8080' },
 };

@@ -18,6 +18,7 @@ export class FakeBluetooth implements Bluetooth {
   mtu = DEFAULT_MTU;
   /** Emits when the state, a peripheral or a connection changes. */
   readonly changes = new Listeners();
+  readonly scanStarts = new Listeners();
   private state: BluetoothState = 'on';
   private readonly stateListeners = new Listeners<BluetoothState>();
   private readonly peripherals = new Map<string, FakePeripheral>();
@@ -96,6 +97,7 @@ export class FakeBluetooth implements Bluetooth {
     onDevice: (device: ScannedDevice) => void,
     onError: (error: Error) => void,
   ): Unsubscribe {
+    this.scanStarts.emit();
     const reportedAddresses = new Set<string>();
     const stopScan = this.changes.subscribe(() => {
       if (this.state !== 'on') {

@@ -39,6 +39,10 @@
           height: min(844px, 100% - 40px);
           transform: translateY(-50%);
         }
+        [role='dialog'] {
+          overflow: hidden;
+          border-radius: 24px;
+        }
       }
     </style>
   </head>

@@ -6,7 +6,9 @@ import { seedDemoHistory } from '../demo/seedDemoHistory';
 
 process.loadEnvFile('dev/local.env');
 
-const { PORT = '8080', APP_PORT = '8081', PORTAL_PORT = '5173' } = process.env;
+const { PORT = '8080', PORTAL_PORT = '5173' } = process.env;
+/** The app looks for its server one port below its own. */
+const APP_PORT = Number(PORT) + 1;
 const SERVER_URL = `http://127.0.0.1:${PORT}`;
 const POLL_INTERVAL_MS = 500;
 
@@ -17,7 +19,7 @@ const { commands, result } = concurrently(
       name: 'app',
       command: `expo start dev --lan --port ${APP_PORT}`,
       // The development build needs no Expo account, so the CLI has no reason to go online.
-      env: { PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     },
     {
       name: 'portal',
@@ -49,7 +51,7 @@ async function prepareDemo(): Promise<void> {
   Guardian  http://127.0.0.1:${APP_PORT}/?demo=dana
   Portal    http://localhost:${PORTAL_PORT}/portal/  (${DEMO_ACCOUNTS.mia.email}, ${DEMO_PASSWORD})
 
-  Open both phones, then press "Low" under "Meter" in the wearer's simulator.
+  Open both phones, then press "Low 65" under "Meter" in the wearer's simulator.
 `);
 }
 

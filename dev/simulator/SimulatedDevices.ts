@@ -31,6 +31,10 @@ export class SimulatedDevices {
     this.meter = new FakeMeter(clock, meterSnapshot);
     this.meter.subscribe(() => this.snapshots.setState({ meter: this.meter.toSnapshot() }));
     bluetooth.addPeripheral(this.meter);
+    // A wearer who has ended a patch has the next one at hand.
+    bluetooth.scanStarts.subscribe(() => {
+      if (this.patch.inspect().mode === 'deactivated') this.replacePatch();
+    });
   }
 
   /** Takes the current patch out of range for good, and unpacks a new one. */

@@ -25,11 +25,15 @@ export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
 
 export const IS_BROWSER = Platform.OS === 'web';
 
-/** The dev server runs on the machine that serves the bundle. */
+/**
+ * The dev server runs on the machine that serves the bundle, one port lower. A build setting would
+ * go stale in Metro's cache, which development and the tests share.
+ */
 function getServerUrl(): string {
-  const { hostUri, extra } = Constants.expoConfig ?? {};
-  const hostname = IS_BROWSER ? location.hostname : hostUri?.split(':')[0];
-  return `http://${hostname}:${extra?.serverPort}`;
+  const { hostname, port } = new URL(
+    IS_BROWSER ? location.origin : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  return `http://${hostname}:${Number(port) - 1}`;
 }
 
 /** Returns the adapters of the dev entry, and the simulated world around them. */

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { CDPSession, Page } from '@playwright/test';
+import { expect, type CDPSession, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from './baseConfig';
 import { getSimulator } from './simulator';
@@ -38,6 +38,19 @@ async function waitUntilRendered(page: Page) {
   });
 }
 
+/**
+ * Chromium sends no change event when a component reads the media query before the next frame, so
+ * the change is repeated until the app has rendered it.
+ */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await waitUntilRendered(page);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByTestId(`phone-${colorScheme}`)).toBeAttached({ timeout: 3000 });
+  }).toPass();
+}
+
 /** Saves the page as screenshots/<name>.<variant>.png. `name` may hold a directory. */
 export async function savePage(page: Page, name: string, variant: string, isFullPage = false) {
   await waitUntilRendered(page);
@@ -55,7 +68,7 @@ export async function captureScreen(
 ): Promise<void> {
   await emulatePhone(page, STANDARD_PHONE);
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await applyColorScheme(page, colorScheme);
     await savePage(page, name, colorScheme);
   }
   if (!hasVariants) return;

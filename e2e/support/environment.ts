@@ -1,5 +1,6 @@
 const SERVER_PORT = 8180;
-const APP_PORT = 8181;
+/** The app looks for its server one port below its own. */
+const APP_PORT = SERVER_PORT + 1;
 
 /** With `E2E_APP_URL`, the tests use servers that are already running. */
 export const IS_EXTERNAL = process.env.E2E_APP_URL !== undefined;

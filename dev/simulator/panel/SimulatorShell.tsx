@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -26,6 +26,7 @@ const WIDE_WINDOW_MIN_WIDTH = 900;
 /** Shows the panel beside the app in a wide window, and otherwise behind a handle. */
 export function SimulatorShell({ simulator, children }: SimulatorShellProps) {
   const colors = useColors();
+  const colorScheme = useColorScheme();
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_MIN_WIDTH && IS_BROWSER;
   const textScale = useStore(simulatorSettings, (settings) => settings.textScale);
   const isHidden = useStore(simulatorSettings, (settings) => settings.isSimulatorHidden);
@@ -33,7 +34,7 @@ export function SimulatorShell({ simulator, children }: SimulatorShellProps) {
 
   return (
     <SafeAreaProvider>
-      <View style={[styles.phone, isWide && styles.bezel]}>
+      <View testID={`phone-${colorScheme}`} style={[styles.phone, isWide && styles.bezel]}>
         <TextScaleContext value={textScale}>{children}</TextScaleContext>
         {IS_BROWSER && <SystemBars />}
         {!isHidden && <NotificationBanner simulator={simulator} />}

@@ -3,6 +3,7 @@ import { Vibration } from 'react-native';
 
 import { createAlarmSound } from './alarmSound';
 
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 const player = { loop: false, play: jest.fn(), pause: jest.fn(), remove: jest.fn() };

@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 
-import { createSerialQueue } from '../serialQueue';
-import type { AppLifecycle, BackgroundService, Logger } from '../types';
+import type { AppLifecycle, BackgroundService } from '../types';
 
 const SERVICE_OPTIONS: Parameters<typeof BackgroundActions.start>[1] = {
   taskName: 'DeviceConnections',
@@ -10,7 +9,6 @@ const SERVICE_OPTIONS: Parameters<typeof BackgroundActions.start>[1] = {
   taskDesc: 'Staying connected to your patch and meter.',
   // The expo-notifications plugin generates this drawable.
   taskIcon: { name: 'notification_icon', type: 'drawable' },
-  linkingURI: 'kindose://',
   foregroundServiceType: ['connectedDevice'],
 };
 
@@ -23,36 +21,18 @@ function runUntilStopped(): Promise<void> {
 export function createBackgroundService(
   lifecycle: AppLifecycle,
   canUseBluetooth: () => Promise<boolean>,
-  logger: Logger,
 ): BackgroundService {
-  const enqueue = createSerialQueue();
-  let isRequested = false;
-
-  const applyRequest = () =>
-    enqueue(async () => {
-      if (Platform.OS !== 'android' || BackgroundActions.isRunning() === isRequested) return;
-      if (!isRequested) return BackgroundActions.stop();
-      // Android 12 refuses a start from the background, and Android 14 crashes the app when a
-      // connectedDevice service starts without a Bluetooth permission. The next foreground retries.
-      if (lifecycle.isInForeground() && (await canUseBluetooth())) {
+  return {
+    async start() {
+      if (Platform.OS !== 'android' || BackgroundActions.isRunning()) return;
+      // Android 12 refuses a start from the background, and Android 14 crashes the app when this
+      // type starts without a Bluetooth permission. The caller starts it again in the foreground.
+      if ((await canUseBluetooth()) && lifecycle.isInForeground()) {
         await BackgroundActions.start(runUntilStopped, SERVICE_OPTIONS);
       }
-    });
-
-  lifecycle.subscribe(() => {
-    applyRequest().catch((error: unknown) =>
-      logger.logError('starting the foreground service failed', error),
-    );
-  });
-
-  return {
-    start() {
-      isRequested = true;
-      return applyRequest();
     },
-    stop() {
-      isRequested = false;
-      return applyRequest();
+    async stop() {
+      if (BackgroundActions.isRunning()) await BackgroundActions.stop();
     },
   };
 }

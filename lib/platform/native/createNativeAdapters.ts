@@ -38,7 +38,7 @@ export function createNativeAdapters(): PlatformAdapters {
 
   return {
     alarmSound: createAlarmSound(),
-    backgroundService: createBackgroundService(appLifecycle, canUseBluetooth, logger),
+    backgroundService: createBackgroundService(appLifecycle, canUseBluetooth),
     bluetooth: createBluetooth(bleManagerProvider, logger),
     clock: systemClock,
     contacts: systemContacts,

@@ -3,11 +3,16 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
+import { PAGE_MARGIN_PT } from '../../report/reportStyles';
 import type { FileSharing } from '../types';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-/** In points. iOS ignores the margins of `@page`. */
-const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+const PDF_MARGINS = {
+  top: PAGE_MARGIN_PT,
+  right: PAGE_MARGIN_PT,
+  bottom: PAGE_MARGIN_PT,
+  left: PAGE_MARGIN_PT,
+};
 
 const FILE_TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
