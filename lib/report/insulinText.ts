@@ -133,6 +133,7 @@ export function describeBasalEvent(
       value: formatRate(segment.rateUh),
     })),
   ];
-  const tone = event.type === 'suspend' ? 'warning' : 'insulin';
+  // Every routine patch change deactivates a patch, so that is no warning.
+  const tone = event.type === 'suspend' && event.reason !== 'deactivated' ? 'warning' : 'insulin';
   return { ...describeBasalRow(event), tone, listFields };
 }

@@ -1,5 +1,6 @@
 import type { GlucoseUnit } from '../api/types';
 import type { PeriodAnalysis } from '../stats/analysis';
+import { getHourOfDay } from '../stats/calendar';
 import { getGlucoseAxisBounds } from '../stats/glucoseLine';
 import { formatCalendarDate } from '../stats/period';
 import { VERY_HIGH_MGDL, type PeriodSummary } from '../stats/summary';
@@ -13,9 +14,9 @@ const WIDTH = 700;
 const PLOT_LEFT = 36;
 const PLOT_WIDTH = WIDTH - PLOT_LEFT - 18;
 const PLOT_TOP = 6;
-const DAY_GLUCOSE_BOTTOM = 118;
-const DAY_INSULIN_TOP = 132;
-const DAY_INSULIN_BOTTOM = 186;
+const DAY_GLUCOSE_BOTTOM = 140;
+const DAY_INSULIN_TOP = 156;
+const DAY_INSULIN_BOTTOM = 210;
 const TIME_OF_DAY_BOTTOM = 230;
 const LABEL_ROW_HEIGHT = 18;
 const MAX_DATE_LABEL_COUNT = 14;
@@ -70,7 +71,10 @@ function renderAxisLabel(x: number, bottom: number, label: string): Markup {
 }
 
 /** Draws each day as a column: its readings in time order above its insulin. */
-export function renderDayChart({ summary, days }: PeriodAnalysis, unit: GlucoseUnit): Markup {
+export function renderDayChart(
+  { summary, days, timeZone }: PeriodAnalysis,
+  unit: GlucoseUnit,
+): Markup {
   const { toY, axis } = createGlucoseAxis(summary, unit, DAY_GLUCOSE_BOTTOM);
   const toX = createScale(0, days.length, PLOT_LEFT, PLOT_LEFT + PLOT_WIDTH);
   const maxInsulinU = Math.ceil(Math.max(1, ...days.map((day) => day.insulinU)) / 10) * 10;
@@ -80,8 +84,7 @@ export function renderDayChart({ summary, days }: PeriodAnalysis, unit: GlucoseU
   const markSize = getMarkSize(summary.readingCount);
 
   const columns = days.map((day, index) => {
-    const [startMs, endMs] = [day.start.getTime(), day.end.getTime()];
-    const toDayX = createScale(startMs, endMs, toX(index), toX(index + 1));
+    const toDayX = (timeMs: number) => toX(index + getHourOfDay(timeMs, timeZone) / 24);
     const centerX = toX(index + 0.5);
     const renderBar = (className: string, fromU: number, toU: number) =>
       markup`<rect class="${className}" x="${centerX - barWidth / 2}" width="${barWidth}"

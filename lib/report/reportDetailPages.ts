@@ -36,7 +36,7 @@ export function renderPatternPage(analysis: PeriodAnalysis, input: ReportInput):
 function renderLogbookRow(entry: LogbookEntry, settings: DisplaySettings): Markup {
   const { title, detail, tone } = describeRecord(entry, settings);
   return markup`<li class="${tone}"><time>${formatTime(entry.timeMs, settings.timeZone)}</time>
-    <p><span>${title}</span> <span class="note">${detail}</span></p></li>`;
+    <p><span>${title}</span> <span class="note">${detail && `· ${detail}`}</span></p></li>`;
 }
 
 export function renderLogbookPages({ records, period, unit }: ReportInput): Markup {

@@ -5,7 +5,10 @@ export const PAGE_MARGIN_PT = 34;
 
 /** No paper size is set: the layout fits both A4 and Letter. */
 export const PAGE_STYLES = `
-@page { margin: ${PAGE_MARGIN_PT}pt; }
+@page {
+  margin: ${PAGE_MARGIN_PT}pt;
+  @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; }
+}
 body { margin: 0; }
 `;
 
@@ -39,7 +42,7 @@ h2 {
 h2 small { white-space: normal; text-align: right; }
 footer { margin-top: 12px; }
 
-.figures { display: flex; gap: 8px; margin-bottom: 4px; }
+.figures { display: flex; gap: 8px; margin: 0 1px 4px; }
 .figures div { flex: 1; padding: 7px 10px; border: 1px solid ${colors.outline}; border-radius: 10px; }
 .figures strong { font-size: 24px; line-height: 30px; }
 .halves { display: flex; gap: 24px; }
@@ -76,7 +79,7 @@ th:first-child { padding-left: 0; text-align: left; }
 .legend span { margin-left: 10px; }
 .legend svg { width: 9px; margin-right: 4px; }
 .band { fill: ${colors.inRangeTint}; }
-.grid { stroke: ${colors.outline}; stroke-width: 0.4; }
+.grid { stroke: ${colors.outline}; stroke-opacity: 0.45; stroke-width: 0.6; }
 .in-range { fill: ${colors.inRange}; }
 circle.high { fill: ${colors.card}; stroke: ${colors.warning}; }
 .bolus { fill: ${colors.insulin}; }

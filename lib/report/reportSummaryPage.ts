@@ -26,7 +26,7 @@ import type { ReportInput } from './reportInput';
 
 /** These limits keep the summary on one page of Letter paper. */
 const MAX_LISTED_LOWS = 12;
-const MAX_LISTED_GAPS = 3;
+const MAX_LISTED_GAPS = 6;
 
 function formatDayAndTime(timeMs: number, timeZone: string): string {
   return `${formatDate(timeMs, 'date', timeZone)}, ${formatTime(timeMs, timeZone)}`;
@@ -51,6 +51,7 @@ function renderKeyFigures(analysis: PeriodAnalysis, { unit }: ReportInput): Mark
   const { insulin, basal, bolus, carbs, exercise } = figures.daily ?? figures.totals;
   const scope = figures.daily ? 'Daily' : 'Total';
   const readingsText = readingCount ? `of ${formatCount(readingCount, 'reading')}` : 'No readings';
+  const spanText = figures.glucoseSpan ? `Readings ${figures.glucoseSpan}` : 'No readings';
   const notes = [
     figures.dailyNote,
     figures.unconfirmedNote,
@@ -58,7 +59,7 @@ function renderKeyFigures(analysis: PeriodAnalysis, { unit }: ReportInput): Mark
   ];
   return markup`<dl class="figures">
       ${renderFigure('Readings in range', figures.inRange, readingsText)}
-      ${renderFigure('Average glucose', figures.average, readingsText)}
+      ${renderFigure('Average glucose', figures.average, spanText)}
       ${renderFigure(`${scope} insulin`, insulin, `${basal.value} basal · ${bolus.value} bolus`)}
       ${renderFigure(`${scope} carbs`, carbs, `${formatFigure(exercise)} exercise`)}
     </dl>
@@ -163,7 +164,7 @@ export function renderSummaryPage(analysis: PeriodAnalysis, input: ReportInput):
     </div>
     <h2>Glucose and insulin by day <small class="legend">${GLUCOSE_LEGEND}${INSULIN_LEGEND}</small></h2>
     ${renderDayChart(analysis, unit)}
-    <h2>Time without basal delivery <small>${noDeliveryDuration && `${noDeliveryDuration} in all`}</small></h2>
+    <h2>Time without basal delivery <b>${noDeliveryDuration && `${noDeliveryDuration} in all`}</b></h2>
     ${renderDeliveryGaps(analysis)}
     ${renderSettings(records.settings, input)}
     ${renderBasalRates(input)}`;

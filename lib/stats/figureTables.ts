@@ -2,7 +2,7 @@ import type { GlucoseUnit } from '../api/types';
 import { formatHourOfDay } from '../units/dateFormat';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../units/glucose';
 import type { DaySummary } from './analysis';
-import { formatFigure, formatSummaryFigures, MISSING_VALUE } from './figures';
+import { formatFigure, formatGlucoseSpan, formatSummaryFigures, MISSING_VALUE } from './figures';
 import { formatCalendarDate } from './period';
 import type { TimeBlock } from './timeOfDay';
 
@@ -10,10 +10,6 @@ import type { TimeBlock } from './timeOfDay';
 export interface FigureTable {
   headers: string[];
   rows: string[][];
-}
-
-export function formatGlucoseSpan(lowMgdl: number, highMgdl: number, unit: GlucoseUnit): string {
-  return `${formatGlucoseValue(lowMgdl, unit)}–${formatGlucoseValue(highMgdl, unit)}`;
 }
 
 export function formatTimeBlock({ startHour, endHour }: TimeBlock): string {
@@ -40,14 +36,11 @@ export function buildTimeBlockTable(blocks: readonly TimeBlock[], unit: GlucoseU
 function buildDayRow(day: DaySummary, unit: GlucoseUnit): string[] {
   const figures = formatSummaryFigures({ summary: day, dailyAverages: null }, unit);
   const { basal, bolus, insulin, carbs, exercise } = figures.totals;
-  const { minMgdl, maxMgdl } = day;
   return [
     formatCalendarDate(day.date, 'weekdayDate') + (day.isComplete ? '' : ' *'),
     figures.readingCount.value,
     figures.average.value,
-    minMgdl === null || maxMgdl === null
-      ? MISSING_VALUE
-      : formatGlucoseSpan(minMgdl, maxMgdl, unit),
+    figures.glucoseSpan ?? MISSING_VALUE,
     formatFigure(figures.inRange),
     basal.value,
     bolus.value + (day.unconfirmedCount > 0 ? ' †' : ''),

@@ -30,6 +30,8 @@ export interface SummaryFigures {
   low: Figure;
   high: Figure;
   readingCount: Figure;
+  /** The lowest and highest reading, "52–269". Null with no reading. */
+  glucoseSpan: string | null;
   totals: AmountFigures;
   /** Null when `PeriodAnalysis.dailyAverages` is. */
   daily: AmountFigures | null;
@@ -60,20 +62,26 @@ export function formatInsulinTotal(units: number): string {
   return formatNumber(Math.round(toMilliunits(units) / 100) / 10, 1);
 }
 
+/** "52–269", or one value when both round alike. */
+export function formatGlucoseSpan(lowMgdl: number, highMgdl: number, unit: GlucoseUnit): string {
+  const lowText = formatGlucoseValue(lowMgdl, unit);
+  const highText = formatGlucoseValue(highMgdl, unit);
+  return lowText === highText ? lowText : `${lowText}–${highText}`;
+}
+
 /** "70–180", "under 54" */
 export function formatBandRange(band: GlucoseBand, unit: GlucoseUnit): string {
-  const formatBound = (valueMgdl: number) => formatGlucoseValue(valueMgdl, unit);
   switch (band) {
     case 'veryLow':
-      return `under ${formatBound(VERY_LOW_MGDL)}`;
+      return `under ${formatGlucoseValue(VERY_LOW_MGDL, unit)}`;
     case 'low':
-      return `${formatBound(VERY_LOW_MGDL)}–${formatBound(RANGE_LOW_MGDL - 1)}`;
+      return formatGlucoseSpan(VERY_LOW_MGDL, RANGE_LOW_MGDL - 1, unit);
     case 'inRange':
-      return `${formatBound(RANGE_LOW_MGDL)}–${formatBound(RANGE_HIGH_MGDL)}`;
+      return formatGlucoseSpan(RANGE_LOW_MGDL, RANGE_HIGH_MGDL, unit);
     case 'high':
-      return `${formatBound(RANGE_HIGH_MGDL + 1)}–${formatBound(VERY_HIGH_MGDL)}`;
+      return formatGlucoseSpan(RANGE_HIGH_MGDL + 1, VERY_HIGH_MGDL, unit);
     case 'veryHigh':
-      return `over ${formatBound(VERY_HIGH_MGDL)}`;
+      return `over ${formatGlucoseValue(VERY_HIGH_MGDL, unit)}`;
   }
 }
 
@@ -119,7 +127,7 @@ export function formatSummaryFigures(
   { summary, dailyAverages }: Pick<PeriodAnalysis, 'summary' | 'dailyAverages'>,
   unit: GlucoseUnit,
 ): SummaryFigures {
-  const { readingCount, averageMgdl, noDeliveryMs, series } = summary;
+  const { readingCount, averageMgdl, minMgdl, maxMgdl, noDeliveryMs, series } = summary;
   const createShare = (label: string, count: number) =>
     createFigure(label, readingCount > 0 ? formatPercentValue(count, readingCount) : null, '%');
   const averageText = averageMgdl === null ? null : formatGlucoseValue(averageMgdl, unit);
@@ -130,6 +138,7 @@ export function formatSummaryFigures(
     low: createShare('Low', summary.lowCount),
     high: createShare('High', summary.highCount),
     readingCount: createFigure('Readings', readingCount > 0 ? String(readingCount) : null, ''),
+    glucoseSpan: minMgdl && maxMgdl ? formatGlucoseSpan(minMgdl, maxMgdl, unit) : null,
     totals: formatAmounts(hasInsulinRecords ? summary : null, summary.hasData ? summary : null),
     daily: dailyAverages && formatAmounts(dailyAverages.insulin, dailyAverages),
     dailyNote: dailyAverages && describeDailyAverages(dailyAverages),

@@ -1,3 +1,4 @@
+import './configureZod';
 import '@fontsource-variable/inter';
 import './styles/base.css';
 import './styles/controls.css';

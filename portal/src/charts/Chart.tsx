@@ -12,6 +12,7 @@ interface ChartProps {
   /** What the chart shows, for screen readers. */
   description: string;
   size: 'small' | 'medium' | 'large';
+  /** For a category axis: called with the column that was clicked. */
   onSelectIndex?(dataIndex: number): void;
 }
 
@@ -36,7 +37,10 @@ export function Chart({ option, description, size, onSelectIndex }: ChartProps) 
     if (!container) return;
     const chart = init(container);
     chartRef.current = chart;
-    chart.on('click', ({ dataIndex }) => handleSelect(dataIndex));
+    chart.getZr().on('click', ({ offsetX, offsetY }) => {
+      if (!chart.containPixel('grid', [offsetX, offsetY])) return;
+      handleSelect(chart.convertFromPixel({ xAxisIndex: 0 }, offsetX));
+    });
     const observer = new ResizeObserver(() => {
       if (container.clientWidth !== chart.getWidth()) chart.resize();
     });

@@ -2,12 +2,12 @@ import type { BarSeriesOption } from 'echarts/charts';
 
 import type { DisplaySettings } from '../../../lib/report/recordDescription';
 import type { DaySummary, PeriodAnalysis } from '../../../lib/stats/analysis';
-import { formatInsulinTotal } from '../../../lib/stats/figures';
-import { formatGlucoseSpan } from '../../../lib/stats/figureTables';
+import { formatGlucoseSpan, formatInsulinTotal } from '../../../lib/stats/figures';
 import { formatCalendarDate } from '../../../lib/stats/period';
 import { GLUCOSE_LEVEL_MARKS, type Colors } from '../../../lib/theme/colors';
 import { classifyGlucose, formatGlucose } from '../../../lib/units/glucose';
-import { formatCount, formatNumber } from '../../../lib/units/numbers';
+import { formatDose } from '../../../lib/units/insulin';
+import { formatCount } from '../../../lib/units/numbers';
 import {
   createBaseOption,
   createDayAxis,
@@ -53,30 +53,26 @@ function listInsulinLines(day: DaySummary): string[] {
 export function buildInsulinByDayOption({ days }: PeriodAnalysis, colors: Colors): ChartOption {
   const highestU = Math.max(...days.map((day) => day.insulinU));
   const max = Math.ceil(highestU / INSULIN_AXIS_STEP_U) * INSULIN_AXIS_STEP_U;
-  const isDense = days.length > DENSE_DAY_COUNT;
-  const createBars = (color: string, data: number[]): BarSeriesOption => ({
+  const createBars = (color: string, borderRadius: number[], data: number[]): BarSeriesOption => ({
     type: 'bar',
     stack: 'insulin',
     data,
     barMaxWidth: 44,
     barCategoryGap: '24%',
-    itemStyle: {
-      color,
-      borderRadius: isDense ? 1 : 5,
-      borderColor: colors.card,
-      borderWidth: isDense ? 0 : 1.5,
-    },
+    itemStyle: { color, borderRadius },
   });
   return {
     ...createDayOption(days, colors, listInsulinLines),
-    yAxis: createValueAxis(colors, { min: 0, max }, [0, max / 2, max], (u) => formatNumber(u)),
+    yAxis: createValueAxis(colors, { min: 0, max }, [0, max / 2, max], formatDose),
     series: [
       createBars(
         colors.basalMark,
+        [0, 0, 4, 4],
         days.map((day) => day.basalU),
       ),
       createBars(
         colors.insulin,
+        [4, 4, 0, 0],
         days.map((day) => day.bolusU),
       ),
     ],
@@ -97,7 +93,7 @@ export function buildGlucoseByDayOption(
           `Average ${formatGlucose(averageMgdl, unit)}`,
           `${formatCount(readingCount, 'reading')}, ${formatGlucoseSpan(minMgdl, maxMgdl, unit)}`,
         ];
-  const rangeBars = { type: 'bar', stack: 'range', barWidth: isDense ? '55%' : 10 } as const;
+  const rangeBars = { type: 'bar', stack: 'range', barWidth: '55%', barMaxWidth: 10 } as const;
   const averages = days.map(({ averageMgdl: value }) =>
     value === null
       ? '-'

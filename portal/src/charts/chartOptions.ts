@@ -41,8 +41,9 @@ export function createBaseOption(colors: Colors, tooltip?: TooltipComponentOptio
     animation: false,
     grid: GRID,
     tooltip: {
-      // Drawn on the canvas: the HTML tooltip has inline styles, which the security policy refuses.
-      renderMode: 'richText',
+      // Every series formats its own text: the default markup's inline styles are blocked.
+      extraCssText: 'white-space: pre;',
+      transitionDuration: 0,
       confine: true,
       backgroundColor: colors.text,
       borderWidth: 0,
@@ -55,7 +56,7 @@ export function createBaseOption(colors: Colors, tooltip?: TooltipComponentOptio
   };
 }
 
-/** Builds a tooltip from the list that a series' data was mapped from. */
+/** Builds a tooltip from the list behind a series. Its lines become HTML, so pass no user's text. */
 export function createTooltip<Item>(items: readonly Item[], listLines: (item: Item) => string[]) {
   return {
     formatter(parameters: unknown): string {

@@ -1,7 +1,8 @@
 import type { CustomSeriesOption, ScatterSeriesOption } from 'echarts/charts';
 
 import { formatDateAndTime, type DisplaySettings } from '../../../lib/report/recordDescription';
-import { formatGlucoseSpan, formatTimeBlock } from '../../../lib/stats/figureTables';
+import { formatGlucoseSpan } from '../../../lib/stats/figures';
+import { formatTimeBlock } from '../../../lib/stats/figureTables';
 import type { PeriodSummary } from '../../../lib/stats/summary';
 import type { TimeOfDayProfile } from '../../../lib/stats/timeOfDay';
 import { GLUCOSE_LEVEL_MARKS, type Colors } from '../../../lib/theme/colors';
@@ -44,9 +45,9 @@ function createDotSeries(
       large: isDense,
       largeThreshold: 0,
       progressive: 0,
-      symbolSize: isDense ? 2 : 7,
+      symbolSize: isDense ? 2.5 : 7,
       cursor: 'default',
-      itemStyle: { color: colors[colorName], opacity: isDense ? 0.35 : 0.8 },
+      itemStyle: { color: colors[colorName], opacity: isDense ? 0.45 : 0.8 },
       tooltip: createTooltip(levelPoints, ({ reading }) => [
         formatReading(reading, settings.unit),
         formatDateAndTime(reading.timeMs, settings.timeZone),

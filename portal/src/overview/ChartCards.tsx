@@ -75,7 +75,7 @@ export function InsulinByDayCard({ analysis }: ChartCardProps) {
   const legend = (
     <>
       <span className="legend bolus">Bolus</span>
-      <span className="legend basal">Basal</span>· U
+      <span className="legend basal">Basal</span>
     </>
   );
   return analysis.summary.insulinU === 0 ? (

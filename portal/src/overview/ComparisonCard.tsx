@@ -1,42 +1,48 @@
 import { describeError } from '../../../lib/api/apiError';
-import { formatFigure, MISSING_VALUE, type SummaryFigures } from '../../../lib/stats/figures';
+import type { GlucoseUnit } from '../../../lib/api/types';
+import type { PeriodAnalysis } from '../../../lib/stats/analysis';
+import { formatFigure, formatSummaryFigures, MISSING_VALUE } from '../../../lib/stats/figures';
 import { formatDateRange, getPreviousDates, type DateRange } from '../../../lib/stats/period';
+import { useWearer } from '../data/useWearer';
 import { Card } from '../ui/Card';
 import { DataTable } from '../ui/DataTable';
-import { formatChange } from './comparison';
+import { countDaysWithData, formatChange } from './comparison';
 
 interface ComparisonCardProps {
   range: DateRange;
-  figures: SummaryFigures;
-  /** Null while loading, after a failure, and with no data. */
-  previousFigures: SummaryFigures | null;
-  isLoaded: boolean;
+  analysis: PeriodAnalysis;
+  /** Undefined while loading and after a failure. */
+  previousAnalysis: PeriodAnalysis | undefined;
   error: Error | null;
 }
 
 const TITLE = 'Compared with the period before';
 
-function listColumns(figures: SummaryFigures, scope: 'daily' | 'totals') {
+function listColumns(analysis: PeriodAnalysis, unit: GlucoseUnit, scope: 'daily' | 'totals') {
+  const figures = formatSummaryFigures(analysis, unit);
+  const days = { label: 'Days with data', value: String(countDaysWithData(analysis)), unit: '' };
   const { readingCount, average, low, inRange, high } = figures;
   const { basal, bolus, carbs, exercise } = figures[scope] ?? figures.totals;
-  return [readingCount, average, low, inRange, high, basal, bolus, carbs, exercise];
+  return [days, readingCount, average, low, inRange, high, basal, bolus, carbs, exercise];
 }
 
-export function ComparisonCard(props: ComparisonCardProps) {
-  const { range, figures, previousFigures, isLoaded, error } = props;
+export function ComparisonCard({ range, analysis, previousAnalysis, error }: ComparisonCardProps) {
+  const { unit } = useWearer().settings;
   const previousText = formatDateRange(getPreviousDates(range));
-  if (!previousFigures) {
+  if (!previousAnalysis?.summary.hasData) {
     const pendingText = error ? describeError(error) : 'Loading…';
     return (
       <Card title={TITLE}>
-        <p className="secondary">{isLoaded ? `No data for ${previousText}.` : pendingText}</p>
+        <p className="secondary">
+          {previousAnalysis ? `No data for ${previousText}.` : pendingText}
+        </p>
       </Card>
     );
   }
 
-  const scope = figures.daily && previousFigures.daily ? 'daily' : 'totals';
-  const columns = listColumns(figures, scope);
-  const previousColumns = listColumns(previousFigures, scope);
+  const scope = analysis.dailyAverages && previousAnalysis.dailyAverages ? 'daily' : 'totals';
+  const columns = listColumns(analysis, unit, scope);
+  const previousColumns = listColumns(previousAnalysis, unit, scope);
   const changes = columns.map((figure, index) => {
     const previous = previousColumns[index];
     return (previous && formatChange(figure, previous)) ?? MISSING_VALUE;

@@ -14,19 +14,18 @@ interface KeyFiguresProps {
 
 function listTiles(figures: SummaryFigures): { label: string; figure: Figure; note: string }[] {
   const { insulin, basal, bolus, carbs, exercise } = getMainAmounts(figures);
-  const { average, inRange, low, high, readingCount, daily } = figures;
-  const hasReadings = readingCount.value !== MISSING_VALUE;
+  const { average, inRange, readingCount, glucoseSpan, daily } = figures;
   const readingNoun = readingCount.value === '1' ? 'reading' : 'readings';
   return [
     {
       label: 'Average glucose',
       figure: average,
-      note: hasReadings ? `of ${readingCount.value} ${readingNoun}` : 'No readings',
+      note: glucoseSpan ? `Readings ${glucoseSpan}` : 'No readings',
     },
     {
       label: 'In range',
       figure: inRange,
-      note: hasReadings ? `${formatFigure(low)} low · ${formatFigure(high)} high` : 'No readings',
+      note: glucoseSpan ? `of ${readingCount.value} ${readingNoun}` : 'No readings',
     },
     {
       label: daily ? 'Daily insulin' : 'Total insulin',

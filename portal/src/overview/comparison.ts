@@ -1,9 +1,19 @@
+import type { PeriodAnalysis } from '../../../lib/stats/analysis';
 import type { AmountFigures, Figure, SummaryFigures } from '../../../lib/stats/figures';
 import { formatNumber, parseDecimalInput } from '../../../lib/units/numbers';
 
 /** The amounts that a period leads with: daily averages where it has them, or else its totals. */
 export function getMainAmounts(figures: SummaryFigures): AmountFigures {
   return figures.daily ?? figures.totals;
+}
+
+export function countDaysWithData({ days }: Pick<PeriodAnalysis, 'days'>): number {
+  return days.filter((day) => day.hasData).length;
+}
+
+/** A few days of data cannot stand for "the 90 days before". */
+export function isRepresentative(analysis: Pick<PeriodAnalysis, 'days'>): boolean {
+  return countDaysWithData(analysis) >= analysis.days.length / 2;
 }
 
 /** Subtracts the rounded values, so that the difference agrees with the figures beside it. */
@@ -23,12 +33,12 @@ export function formatChange(current: Figure, previous: Figure): string | null {
   return `${change > 0 ? '+' : '−'}${formatNumber(Math.abs(change))}`;
 }
 
-/** "6 lower than the 30 days before" */
+/** "6 below the 30 days before" */
 export function describeChange(current: Figure, previous: Figure, dayCount: number): string | null {
   const change = calculateChange(current, previous);
   if (change === null) return null;
   const previousText = dayCount === 1 ? 'the day before' : `the ${dayCount} days before`;
   if (change === 0) return `Same as ${previousText}`;
-  const direction = change > 0 ? 'higher' : 'lower';
-  return `${formatNumber(Math.abs(change))} ${direction} than ${previousText}`;
+  const direction = change > 0 ? 'above' : 'below';
+  return `${formatNumber(Math.abs(change))} ${direction} ${previousText}`;
 }

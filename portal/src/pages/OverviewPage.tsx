@@ -8,6 +8,7 @@ import {
   InsulinByDayCard,
   TimeOfDayCard,
 } from '../overview/ChartCards';
+import { isRepresentative } from '../overview/comparison';
 import { ComparisonCard } from '../overview/ComparisonCard';
 import { FigureNotes } from '../overview/FigureNotes';
 import { KeyFigures } from '../overview/KeyFigures';
@@ -25,9 +26,10 @@ function Overview({ range, analysis }: RangeContentProps) {
 
   const figures = formatSummaryFigures(analysis, unit);
   const previousAnalysis = previous.data?.analysis;
-  const previousFigures = previousAnalysis?.summary.hasData
-    ? formatSummaryFigures(previousAnalysis, unit)
-    : null;
+  const previousFigures =
+    previousAnalysis && isRepresentative(previousAnalysis)
+      ? formatSummaryFigures(previousAnalysis, unit)
+      : null;
   const totals = Object.values(figures.totals).map((figure) => ({
     label: figure.label,
     value: formatFigure(figure),
@@ -53,9 +55,8 @@ function Overview({ range, analysis }: RangeContentProps) {
       </div>
       <ComparisonCard
         range={range}
-        figures={figures}
-        previousFigures={previousFigures}
-        isLoaded={previous.data !== undefined}
+        analysis={analysis}
+        previousAnalysis={previousAnalysis}
         error={previous.error}
       />
       <DayTableCard analysis={analysis} />

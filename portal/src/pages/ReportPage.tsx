@@ -18,6 +18,9 @@ const PREVIEW_STYLES = `@media screen {
     width: 794px; margin: 0 auto var(--space-md); padding: 44px; background: ${lightColors.card};
     border: 1px solid var(--divider); border-radius: 6px;
   }
+  @container (width < 794px) { .sheet { zoom: 0.75; } }
+  @container (width < 596px) { .sheet { zoom: 0.55; } }
+  @container (width < 437px) { .sheet { zoom: 0.42; } }
 }`;
 const styleSheet = createStyleSheet(REPORT_STYLES + PREVIEW_STYLES);
 

@@ -83,7 +83,7 @@ export function PeriodPage({ title, hasExportLink = true, Content }: PeriodPageP
     <RangePage
       title={title}
       range={range}
-      rangeText={refusal ? null : formatDateRange(range)}
+      rangeText={refusal ? null : formatDateRange(range, presetDayCount ? 'date' : 'fullDate')}
       refusal={refusal}
       controls={controls}
       Content={Content}

@@ -3,7 +3,6 @@
   box-sizing: border-box;
 }
 body {
-  margin: 0;
   background: var(--page);
   color: var(--text);
   font:
@@ -12,6 +11,7 @@ body {
     sans-serif;
   -webkit-font-smoothing: antialiased;
 }
+body,
 h1,
 h2,
 p,

@@ -55,6 +55,8 @@
 }
 .legend {
   display: inline-block;
+}
+.legend:not(:last-child) {
   margin-right: var(--space-sm);
 }
 .legend::before {
@@ -224,6 +226,7 @@ tbody tr {
 
 @media screen {
   .report-preview {
+    container-type: inline-size;
     overflow-x: auto;
   }
 }
@@ -233,6 +236,35 @@ tbody tr {
   }
   .key-figures {
     grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+}
+@media screen and (max-width: 640px) {
+  table.text thead {
+    display: none;
+  }
+  table.text tr {
+    display: grid;
+    gap: var(--space-xs);
+    padding-block: var(--space-sm);
+  }
+  table.text tr > * {
+    padding: 0;
+    white-space: normal;
+  }
+  table.text th {
+    font-weight: 600;
+  }
+  table.text td {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: var(--space-sm);
+    text-align: right;
+  }
+  table.text td::before {
+    content: attr(data-label);
+    color: var(--secondary);
+    text-align: left;
   }
 }
 @media (max-width: 420px) {

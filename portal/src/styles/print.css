@@ -1,7 +1,3 @@
-@page {
-  margin: 12mm;
-}
-
 @media print {
   :root {
     color-scheme: light;
@@ -33,7 +29,7 @@
     border: 1px solid var(--divider);
     box-shadow: none;
   }
-  .card:has(.chart, .field-list):not(.entry-list),
+  section.card,
   .entry,
   tr {
     break-inside: avoid;
@@ -43,7 +39,7 @@
   }
   /* The chart library sizes its canvas for the screen, with inline styles. */
   .card .chart,
-  .chart div,
+  .chart div:first-child,
   .chart canvas {
     position: static !important;
     width: 100% !important;

@@ -3,6 +3,13 @@
   grid-template-columns: 14.5rem minmax(0, 1fr);
   min-height: 100dvh;
 }
+/* The sidebar is as high as the window; this continues its column down the page. */
+.shell::before {
+  content: '';
+  grid-area: 1 / 1;
+  border-right: 1px solid var(--divider);
+  background: var(--card);
+}
 .shell main {
   display: flex;
   flex-direction: column;
@@ -47,6 +54,7 @@
 
 .sidebar {
   position: sticky;
+  grid-area: 1 / 1;
   top: 0;
   display: flex;
   flex-direction: column;
@@ -54,8 +62,6 @@
   height: 100dvh;
   padding: var(--space-lg) var(--space-md) var(--space-md);
   overflow-y: auto;
-  border-right: 1px solid var(--divider);
-  background: var(--card);
 }
 .sidebar .brand,
 .wearer-selector p {
@@ -177,7 +183,7 @@
     gap: var(--space-xs);
     height: auto;
     padding: var(--space-xs) var(--space-sm);
-    border-right: 0;
+    background: var(--card);
     border-bottom: 1px solid var(--divider);
   }
   .sidebar nav {

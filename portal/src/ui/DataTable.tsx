@@ -5,7 +5,7 @@ interface DataTableProps {
   headers: readonly string[];
   /** The first cell of each row is its header. */
   rows: readonly (readonly ReactNode[])[];
-  /** Numbers align right, and text left. */
+  /** Numbers align right. Text aligns left, and stacks in a narrow window. */
   variant?: 'numbers' | 'text';
 }
 
@@ -28,7 +28,9 @@ export function DataTable({ label, headers, rows, variant = 'numbers' }: DataTab
             <tr key={rowIndex}>
               <th scope="row">{rowHeader}</th>
               {cells.map((cell, index) => (
-                <td key={index}>{cell}</td>
+                <td key={index} data-label={headers[index + 1]}>
+                  {cell}
+                </td>
               ))}
             </tr>
           ))}

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { flushSync } from 'react-dom';
 
+import { PAGE_STYLES } from '../../../lib/report/reportStyles';
 import { darkColors, lightColors, type Colors } from '../../../lib/theme/colors';
 import { controlHeight, radius, spacing, typeScale } from '../../../lib/theme/metrics';
 
@@ -39,6 +40,8 @@ export function applyThemeVariables(): void {
     toDeclarations('font-', typeScale, ({ fontSize }) => toRem(fontSize)),
   ];
   document.adoptedStyleSheets = [
+    // A page rule has no effect in the report's shadow root.
+    createStyleSheet(PAGE_STYLES),
     createStyleSheet(`:root { ${declarations.join('')} }
       @media ${DARK_MEDIA} { :root { ${toDeclarations('', darkColors, String)} } }`),
   ];

@@ -1,0 +1,49 @@
+import { generateDemoRecords } from '../dev/demo/demoHistory';
+import { buildCareReport } from '../lib/report/careReport';
+import {
+  createBolus,
+  createPatchEvents,
+  createPeriod,
+  createReading,
+  createRecordSet,
+} from '../lib/stats/testing/recordBuilders';
+import { DAY_MS, HOUR_MS } from '../lib/units/time';
+import { expect, test } from './support';
+
+const END_MS = Date.parse('2026-03-31T12:00Z');
+const START_MS = Date.parse('2026-01-01');
+
+/** Fills every list on page 1 past its limit. */
+function buildFullestReport() {
+  const segments = Array.from({ length: 24 }, (_, startHour) => ({ startHour, rateUh: 1.15 }));
+  const programName = 'A program name of the forty letter limit';
+  const records = createRecordSet(
+    generateDemoRecords({
+      accountId: crypto.randomUUID(),
+      startMs: START_MS + 5 * DAY_MS,
+      endMs: END_MS - DAY_MS,
+    }),
+    Array.from({ length: 30 }, (_, index) => createReading(START_MS + index * HOUR_MS, 50)),
+    createPatchEvents(END_MS - HOUR_MS, 1.15, [], { segments, programName }),
+    createBolus(END_MS - HOUR_MS, 4, { state: 'failed', deliveredU: 0, isUnconfirmed: true }),
+    createBolus(END_MS - HOUR_MS, 6, { source: 'injection' }),
+  );
+  return buildCareReport({
+    wearerName: 'Maximiliana Alexandra Konstantinopoulou-Featherstonehaugh Jr',
+    records,
+    period: createPeriod(START_MS, END_MS),
+    unit: 'mmol',
+    nowMs: END_MS,
+  });
+}
+
+for (const format of ['A4', 'Letter']) {
+  test(`the fullest summary fits on one ${format} page`, async ({ page }) => {
+    await page.setContent(buildFullestReport());
+    await page.addStyleTag({ content: '.sheet + .sheet { display: none; }' });
+
+    const pdf = await page.pdf({ format });
+
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  });
+}
