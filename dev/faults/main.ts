@@ -1,7 +1,11 @@
+import { fork } from 'node:child_process';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { runSimulation } from './simulation';
-import { FAULT_NAMES, OUTCOME_NAMES } from './tally';
+import type { FailedRun } from './simulation';
+import { FAULT_NAMES, OUTCOME_NAMES, Tally } from './tally';
+import type { WorkerResult } from './worker';
 
 const MAX_PRINTED_FAILURE_COUNT = 5;
 
@@ -10,12 +14,36 @@ function parsePositiveInteger(name: string, text: string): number {
   throw new Error(`--${name} ${text} is not a positive integer`);
 }
 
+/** A worker whose promises are all stuck exits without a result, which must not count as a pass. */
+function runWorker(firstSeed: number, runCount: number): Promise<WorkerResult> {
+  return new Promise((resolve, reject) => {
+    fork(join(__dirname, 'worker.ts'), [String(firstSeed), String(runCount)])
+      .once('message', (result) => resolve(result as WorkerResult))
+      .once('close', () => reject(new Error(`worker for firstSeed ${firstSeed} gave no result`)));
+  });
+}
+
+async function runWorkers(firstSeed: number, runCount: number) {
+  const runsPerWorker = Math.ceil(runCount / availableParallelism());
+  const workers: Promise<WorkerResult>[] = [];
+  for (let offset = 0; offset < runCount; offset += runsPerWorker) {
+    workers.push(runWorker(firstSeed + offset, Math.min(runsPerWorker, runCount - offset)));
+  }
+  const tally = new Tally();
+  const failedRuns: FailedRun[] = [];
+  for (const result of await Promise.all(workers)) {
+    result.counts.forEach(([name, count]) => tally.add(name, count));
+    failedRuns.push(...result.failedRuns);
+  }
+  return { tally, failedRuns };
+}
+
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: { runs: { type: 'string', default: '1000' }, seed: { type: 'string', default: '1' } },
   });
   const runCount = parsePositiveInteger('runs', values.runs);
-  const { tally, failedRuns } = await runSimulation(
+  const { tally, failedRuns } = await runWorkers(
     parsePositiveInteger('seed', values.seed),
     runCount,
   );
@@ -33,6 +61,4 @@ async function main(): Promise<void> {
   process.exitCode = failedRuns.length > 0 || missingNames.length > 0 ? 1 : 0;
 }
 
-// Node also exits when every promise is stuck, which must not count as a pass.
-process.exitCode = 1;
-main().catch((error: unknown) => console.error(error));
+void main();

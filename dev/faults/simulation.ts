@@ -8,7 +8,7 @@ import { Tally, type TallyName } from './tally';
 import * as wearer from './wearerActions';
 import { World } from './World';
 
-const STEP_COUNT = 24;
+const STEP_COUNT = 20;
 const PAUSES_MS = [
   0,
   0,

@@ -56,10 +56,10 @@ export type TallyName = (typeof FAULT_NAMES)[number] | (typeof OUTCOME_NAMES)[nu
 
 /** Counts faults and outcomes, to show that the runs have exercised each of them. */
 export class Tally {
-  private readonly counts = new Map<TallyName, number>();
+  readonly counts = new Map<TallyName, number>();
 
-  add(name: TallyName): void {
-    this.counts.set(name, this.getCount(name) + 1);
+  add(name: TallyName, count = 1): void {
+    this.counts.set(name, this.getCount(name) + count);
   }
 
   getCount(name: TallyName): number {

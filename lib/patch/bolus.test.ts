@@ -292,6 +292,17 @@ describe('insulin on board', () => {
     expect(phone.getInsulinOnBoard()).toBeCloseTo(3, 1);
   });
 
+  it('keeps falling when a stopped patch is out of range', async () => {
+    const phone = await startActivePhone();
+    await phone.deliverBolus(4);
+    await phone.clock.advance(HOUR_MS);
+    phone.patch.occlude();
+    await phone.clock.advance(0);
+    phone.patch.setInRange(false);
+    await phone.clock.advance(HOUR_MS);
+    expect(phone.getInsulinOnBoard()).toBe(2);
+  });
+
   it('counts an injection as soon as it is saved', async () => {
     const phone = await startActivePhone();
     const injection = {

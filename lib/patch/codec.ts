@@ -78,6 +78,7 @@ const eventSchema = z.discriminatedUnion('evt', [
     evt: z.literal('basal_set'),
     id,
     segments: z.array(z.object({ startHour: z.number(), rateUh: z.number() })),
+    patchTime: z.iso.datetime(),
     utcOffsetMin: z.int().min(-720).max(840),
     ...logFields,
   }),

@@ -35,15 +35,20 @@ export function toRejection(block: Block): Rejection {
 /** The only path on which a command that can add insulin reaches the patch. */
 export function createCommandSender(store: PatchStore, link: PatchLink): CommandSender {
   async function waitForResult(id: string): Promise<CommandResult> {
-    await store.waitUntil(({ pendingCommand }) => pendingCommand?.id !== id, ACK_TIMEOUT_MS);
-    return store.update<CommandResult>(async (transaction, { paired }) => {
-      if (!paired) return { outcome: 'unconfirmed' };
-      const { command, failure } = paired.session;
-      if (failure?.id === id) return toRejection(createBlock('patchRefused'));
-      if (command?.id !== id || command.status === 'accepted') return { outcome: 'accepted' };
-      await saveUnconfirmed(transaction, paired.session);
-      return { outcome: 'unconfirmed' };
-    });
+    const getSession = () => store.getModel().paired?.session;
+    const controllerId = getSession()?.controllerId;
+    if (
+      !(await store.waitUntil(({ pendingCommand }) => pendingCommand?.id !== id, ACK_TIMEOUT_MS))
+    ) {
+      await store.update(async (transaction, { paired }) => {
+        if (paired?.session.command?.id === id) await saveUnconfirmed(transaction, paired.session);
+      });
+    }
+    const session = getSession();
+    if (!session || session.controllerId !== controllerId) return { outcome: 'unconfirmed' };
+    if (session.failure?.id === id) return toRejection(createBlock('patchRefused'));
+    const isUnconfirmed = session.command?.id === id && session.command.status === 'unconfirmed';
+    return { outcome: isUnconfirmed ? 'unconfirmed' : 'accepted' };
   }
 
   const send: CommandSender['send'] = async (build) => {

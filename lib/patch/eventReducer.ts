@@ -4,12 +4,12 @@ import { getBasalStatus } from '../dosing/basalTimeline';
 import { checkTempBasalRange } from '../dosing/tempBasal';
 import { deriveRecordId } from '../records/recordIds';
 import type { RecordDraft } from '../records/types';
-import { toIsoTime } from '../units/time';
+import { MINUTE_MS, toIsoTime } from '../units/time';
 import { applyBolusEvent, type BolusDraft } from './bolusTransitions';
 import type { LoggedEvent } from './codec';
 import type { Session, StoredCommand, StoredStop } from './localState';
 import { convertUptimeToMs, type PairedPatch } from './patchModel';
-import { getExpiresAtMs } from './selectors';
+import { getExpiresAtMs, normalizeUtcOffsetMin } from './selectors';
 
 export interface ReducerState extends PairedPatch {
   basalEvents: BasalEvent[];
@@ -81,6 +81,8 @@ function reduceRecords(state: ReducerState, event: LoggedEvent): Omit<EventChang
       const sentProgram = session.command?.id === event.id ? session.command.program : undefined;
       const segments = hasValidSegments(event.segments) ? event.segments : sentProgram?.segments;
       if (!segments) return {};
+      // Not 0 when another phone, with another `activatedAt`, set the patch's clock.
+      const clockLeadMin = Math.round((Date.parse(event.patchTime) - atMs) / MINUTE_MS);
       return {
         deviceState: device.state === 'pairing' ? 'active' : device.state,
         activeProgram: sentProgram && { ...sentProgram, segments },
@@ -88,7 +90,7 @@ function reduceRecords(state: ReducerState, event: LoggedEvent): Omit<EventChang
           type: 'program_start',
           segments,
           programName: sentProgram?.name,
-          utcOffsetMin: event.utcOffsetMin,
+          utcOffsetMin: normalizeUtcOffsetMin(event.utcOffsetMin + clockLeadMin),
           expiresAt: toIsoTime(getExpiresAtMs(device)),
         }),
       };

@@ -84,12 +84,14 @@ async function saveSession(transaction: RecordTransaction, handshake: Handshake,
   const [previous] = await transaction.listRecords('devices', filter);
   if (previous && previous.id !== id) await closePatchRecords(transaction, previous, nowMs);
 
+  // The latest `pairedAt` identifies the current patch, also after the clock was set back.
+  const pairedAtMs = Math.max(nowMs, previous ? Date.parse(previous.pairedAt) + 1 : 0);
   const device = await transaction.saveRecord('devices', {
     id,
     kind: 'patch',
     hwAddress,
     serial: status.serial,
-    pairedAt: toIsoTime(nowMs),
+    pairedAt: toIsoTime(pairedAtMs),
     state: 'pairing',
     reservoirU: status.reservoir,
     batteryPct: status.battery,

@@ -178,6 +178,15 @@ describe('a new phone', () => {
     expect(phone.getState().programs).toMatchObject([{ segments: FLAT_SEGMENTS, active: true }]);
   });
 
+  it('shows the rate of the patch’s own hour when its clock differs from the old phone’s', async () => {
+    const oldPhone = await startActivePhone();
+    await oldPhone.startProgram([...FLAT_SEGMENTS, { startHour: 13, rateUh: 1.5 }]);
+    oldPhone.clock.shiftWallClock(2 * HOUR_MS);
+    const phone = await oldPhone.startNewPhone();
+    await phone.pair();
+    expect(phone.getBasalStatus().rateUh).toBe(0.8);
+  });
+
   it('offers no bolus until the whole log is replayed', async () => {
     const oldPhone = await startActivePhone();
     await oldPhone.deliverBolus(0.1);

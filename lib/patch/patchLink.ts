@@ -52,7 +52,7 @@ export function startPatchLink(
     const started = await startPatchProtocol(adapters, store, connection, controllerId, onReplaced);
     if (servedControllerId === controllerId) {
       protocol = started;
-      state.setState({ connection: 'connected' });
+      state.setState({ connection: 'connected', isLogRead: false });
     }
     const hasAnswered = await started.closed;
     if (protocol === started) {

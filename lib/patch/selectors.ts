@@ -17,9 +17,13 @@ export function selectPatchNowMs(state: PatchClock, nowMs: number): number {
   return nowMs - state.phoneClockLeadMs;
 }
 
-/** Only a time that the patch has reported counts, so no change of the phone's clock adds to it. */
+/**
+ * While a patch can still deliver, only a time that it has reported counts, so no change of the
+ * phone's clock lowers insulin on board.
+ */
 export function selectDosingNowMs(state: PatchState, nowMs: number): number {
-  return Math.min(nowMs, state.patchTimeMs ?? nowMs);
+  const reportedMs = state.patch && !hasPatchStopped(state.patch) ? state.patchTimeMs : null;
+  return Math.min(nowMs, reportedMs ?? selectPatchNowMs(state, nowMs));
 }
 
 export function selectInsulinOnBoard(state: PatchState, nowMs: number): number {
@@ -49,15 +53,20 @@ export function getExpiresAtMs(patch: Pick<Device, 'activatedAt' | 'pairedAt'>):
   return getActivatedAtMs(patch) + PATCH_LIFETIME_MS;
 }
 
+/** Returns a valid UTC offset that gives the same time of day as `offsetMin`. */
+export function normalizeUtcOffsetMin(offsetMin: number): number {
+  const remainderMin = offsetMin % MINUTES_PER_DAY;
+  if (remainderMin < MIN_UTC_OFFSET_MIN) return remainderMin + MINUTES_PER_DAY;
+  return remainderMin > MAX_UTC_OFFSET_MIN ? remainderMin - MINUTES_PER_DAY : remainderMin;
+}
+
 /**
  * Returns the offset at which the patch shows the phone's time of day. It includes a change of the
  * phone's clock, because some travellers move the clock and keep the time zone.
  */
 export function selectExpectedUtcOffsetMin(state: PatchClock, phoneUtcOffsetMin: number): number {
   const leadStepCount = Math.round(state.phoneClockLeadMs / (UTC_OFFSET_STEP_MIN * MINUTE_MS));
-  const offsetMin = (phoneUtcOffsetMin + leadStepCount * UTC_OFFSET_STEP_MIN) % MINUTES_PER_DAY;
-  if (offsetMin < MIN_UTC_OFFSET_MIN) return offsetMin + MINUTES_PER_DAY;
-  return offsetMin > MAX_UTC_OFFSET_MIN ? offsetMin - MINUTES_PER_DAY : offsetMin;
+  return normalizeUtcOffsetMin(phoneUtcOffsetMin + leadStepCount * UTC_OFFSET_STEP_MIN);
 }
 
 /** Returns how many minutes the phone's time of day is ahead of the patch's; 0 needs no update. */
@@ -68,5 +77,6 @@ export function selectPatchTimeOffsetMin(
 ): number {
   const { program, stop } = selectBasalStatus(state, nowMs);
   if (!program || (stop && stop.reason !== 'user')) return 0;
-  return selectExpectedUtcOffsetMin(state, phoneUtcOffsetMin) - program.utcOffsetMin;
+  const expectedMin = selectExpectedUtcOffsetMin(state, phoneUtcOffsetMin);
+  return normalizeUtcOffsetMin(expectedMin - program.utcOffsetMin);
 }
