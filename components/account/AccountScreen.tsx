@@ -51,7 +51,7 @@ export function AccountScreen() {
           icon="trash"
           tone="danger"
           title="Delete account"
-          detail="Erases it from this phone and our server"
+          detail="This can’t be undone"
           onPress={() => router.push('/account/delete')}
         />
       </RowGroup>

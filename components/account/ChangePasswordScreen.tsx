@@ -53,7 +53,7 @@ export function ChangePasswordScreen() {
           onSubmitEditing={submit}
         />
       </Card>
-      <FieldMessage hint="This phone stays signed in. Everywhere else is signed out." isCentered />
+      <FieldMessage hint="You’ll stay signed in on this phone only." isCentered />
       {discardDialog}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PermissionStatus } from '../../lib/platform/types';
 import type { Tone } from '../../lib/theme/colors';
@@ -8,6 +8,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsLargeText } from '../ui/useTextScale';
 
 export interface PermissionText {
   icon: IconName;
@@ -24,9 +25,25 @@ interface PermissionCardProps {
   onRequest: () => void;
 }
 
+const MIN_INLINE_WIDTH = 375;
+
 export function PermissionCard({ text, status, onRequest }: PermissionCardProps) {
   const { icon, tone, title, purpose, deniedWarning } = text;
   const buttonLabel = status === 'denied' ? 'Open settings' : 'Allow';
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_INLINE_WIDTH;
+  const control =
+    status === 'granted' ? (
+      <Badge label="Allowed" tone="inRange" icon="checkmark-circle" />
+    ) : (
+      <Button
+        label={status === 'denied' ? 'Settings' : buttonLabel}
+        accessibilityLabel={`${buttonLabel}: ${title}`}
+        variant="accent"
+        isCompact
+        onPress={onRequest}
+      />
+    );
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -35,17 +52,7 @@ export function PermissionCard({ text, status, onRequest }: PermissionCardProps)
         <Text role="heading" weight="bold" style={styles.title}>
           {title}
         </Text>
-        {status === 'granted' ? (
-          <Badge label="Allowed" tone="inRange" icon="checkmark-circle" />
-        ) : (
-          <Button
-            label={status === 'denied' ? 'Settings' : buttonLabel}
-            accessibilityLabel={`${buttonLabel}: ${title}`}
-            variant="accent"
-            isCompact
-            onPress={onRequest}
-          />
-        )}
+        {!isStacked && control}
       </View>
       <Text variant="caption" color="secondary">
         {purpose}
@@ -55,12 +62,14 @@ export function PermissionCard({ text, status, onRequest }: PermissionCardProps)
           {deniedWarning}
         </Text>
       ) : null}
+      {isStacked && <View style={styles.stackedControl}>{control}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexBasis: 110 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  stackedControl: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

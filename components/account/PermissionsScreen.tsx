@@ -11,7 +11,7 @@ import { useAccount, useAppState, usePermissions, useServices } from '../hooks/u
 import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { EntryHeading } from './EntryHeading';
 import { PermissionCard, type PermissionText } from './PermissionCard';
 
 interface PermissionGroup extends PermissionText {
@@ -87,8 +87,7 @@ export function PermissionsScreen() {
   if (isFirstRun && !needsPermissionsStep) return <Redirect href="/" />;
   return (
     <Screen
-      title={isFirstRun ? 'Before you start' : 'Permissions'}
-      navigation={isFirstRun ? 'none' : 'back'}
+      title={isFirstRun ? undefined : 'Permissions'}
       footer={
         isFirstRun && (
           <Button
@@ -99,7 +98,9 @@ export function PermissionsScreen() {
         )
       }
     >
-      <Text color="secondary">Here’s what Kindose asks your phone for, and why.</Text>
+      {isFirstRun && (
+        <EntryHeading title="Before you start" message="What Kindose needs, and why." />
+      )}
       {groups.map((group) => (
         <PermissionCard
           key={group.title}
@@ -110,7 +111,7 @@ export function PermissionsScreen() {
       ))}
       <FieldMessage
         error={error && describeError(error)}
-        hint="You can change these in your phone’s settings at any time."
+        hint="You can change your mind at any time."
         isCentered
       />
     </Screen>

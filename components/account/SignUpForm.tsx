@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Controller } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 
 import { NEW_PASSWORD_HINT, signUpSchema } from '../../lib/account/inputRules';
 import { useServices } from '../hooks/useServices';
@@ -26,6 +26,8 @@ export function SignUpForm() {
       onSubmit: account.signUp,
     },
   );
+  // The role cannot take focus, and may be scrolled out of view when it is missing.
+  const roleError = useFormState({ control }).errors.role && 'Choose your role at the top.';
 
   return (
     <>
@@ -66,7 +68,7 @@ export function SignUpForm() {
         />
       </Card>
       <EntryActions>
-        <FieldMessage error={formError} isCentered />
+        <FieldMessage error={formError ?? roleError} isCentered />
         <Button label="Create account" isBusy={isSubmitting} onPress={submit} />
         <EntryLink
           question="Have an account?"

@@ -15,7 +15,7 @@ function describeSyncState(state: SyncState, isOnline: boolean, nowMs: number): 
   const { pendingCount, failedCount, isRetrying, lastSyncAt } = state;
   const waitingText = pendingCount > 0 ? `${formatCount(pendingCount, 'record')} waiting` : null;
   if (isRetrying || !isOnline) {
-    const title = isOnline ? 'Can’t reach Kindose' : 'You’re offline';
+    const title = isOnline ? 'Not syncing' : 'You’re offline';
     const detail = waitingText ?? 'Your guardians get no updates';
     return { icon: 'cloud-offline', tone: 'warning', title, detail };
   }

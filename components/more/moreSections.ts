@@ -20,7 +20,7 @@ const ALERT_CHECK_LINK: MoreLink = {
   icon: 'notifications',
   tone: 'danger',
   title: 'Alert check',
-  detail: 'Make sure this phone will wake you',
+  detail: 'Will this phone wake you?',
 };
 
 const REPORT_LINK: MoreLink = {
@@ -28,7 +28,7 @@ const REPORT_LINK: MoreLink = {
   icon: 'document-text',
   tone: 'brand',
   title: 'Care report',
-  detail: 'A PDF or spreadsheet for the care team',
+  detail: 'A PDF or spreadsheet to share',
 };
 
 const APP_SECTION: MoreSection = {
@@ -75,7 +75,7 @@ export const MORE_SECTIONS: Record<Role, MoreSection[]> = {
           icon: 'analytics',
           tone: 'insulin',
           title: 'Basal programs',
-          detail: 'Rates, temporary basal and suspend',
+          detail: 'Rates, temporary, suspend',
         },
         {
           route: '/log/injection',

@@ -13,8 +13,7 @@ import { checkMaxBasal } from '../../lib/dosing/settingsRules';
 import { selectBasalStatus, selectPatchNowMs } from '../../lib/patch/selectors';
 import type { PatchState } from '../../lib/patch/types';
 import { useServices, useWearer } from '../hooks/useServices';
-import { Button } from '../ui/Button';
-import { ConfirmDialog, Dialog } from '../ui/Dialog';
+import { ConfirmDialog } from '../ui/Dialog';
 import { showSnackbar } from '../ui/Snackbar';
 import { TextField } from '../ui/TextField';
 import { SETTING_TEXTS } from './settingTexts';
@@ -70,6 +69,8 @@ export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
     else saveValue(value);
   }
 
+  // Each step is a ConfirmDialog, which keeps one modal mounted: iOS drops a modal that is
+  // presented while another is being dismissed.
   if (raisedValue !== null) {
     const newText = formatSetting(name, raisedValue, unit);
     return (
@@ -98,9 +99,12 @@ export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
     );
   }
   return (
-    <Dialog
+    <ConfirmDialog
       title={label}
       message={description}
+      confirmLabel="Save"
+      isBusy={save.isPending}
+      onConfirm={submitText}
       onDismiss={() => (text === initialText ? onClose() : setIsDiscarding(true))}
     >
       <TextField
@@ -117,8 +121,6 @@ export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
         }}
         onSubmitEditing={submitText}
       />
-      <Button label="Save" isBusy={save.isPending} onPress={submitText} />
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
-    </Dialog>
+    </ConfirmDialog>
   );
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { FakePatch } from '../../dev/fakes/patch/FakePatch';
+import { pairFakePatch } from '../../dev/testing/pairFakePatch';
 import { renderApp } from '../../dev/testing/renderApp';
 
 let app;
@@ -16,19 +16,14 @@ async function editSetting(label, text) {
   await pressButton('Save');
 }
 
-async function pairPatch({ adapters, services }) {
-  const fakePatch = new FakePatch(adapters.clock);
-  adapters.bluetooth.addPeripheral(fakePatch);
-  const { patch } = services.state.getState().wearer;
-  await patch.pair(fakePatch.hwAddress, fakePatch.pairingCode);
-  const segments = [{ startHour: 0, rateUh: 0.8 }];
-  await patch.activateProgram((await patch.saveProgram({ name: 'Weekday', segments })).programId);
-}
-
 const getUploadedSettings = () => app.server.getRecords(app.account.id).settings;
 
 beforeEach(async () => {
-  app = await renderApp({ role: 'wearer', route: '/settings', beforeRender: pairPatch });
+  app = await renderApp({
+    role: 'wearer',
+    route: '/settings',
+    beforeRender: ({ services }) => pairFakePatch(services),
+  });
 });
 
 test('saves and uploads a value typed with a decimal comma', async () => {

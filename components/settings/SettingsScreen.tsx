@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 
 import { formatSetting, type SettingName } from '../../lib/account/settingValues';
@@ -11,6 +12,7 @@ import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/Card';
 import { Chips } from '../ui/Chips';
 import { FieldMessage } from '../ui/FieldMessage';
+import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { QueryContent } from '../ui/States';
@@ -45,6 +47,14 @@ export function SettingsScreen() {
       <QueryContent query={query} errorTitle="Couldn’t load your settings">
         {(settings) => <SettingList settings={settings} />}
       </QueryContent>
+      <RowGroup>
+        <Row
+          icon="person"
+          title="Account"
+          detail="Sign out or delete your account"
+          onPress={() => router.push('/account')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

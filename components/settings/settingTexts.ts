@@ -21,11 +21,11 @@ export const SETTING_TEXTS: Record<SettingName, { label: string; description: st
   },
   maxBolus: {
     label: 'Maximum bolus',
-    description: `Kindose refuses any larger bolus. It can’t be set above ${formatDose(BOLUS_HARD_CAP_U)}.`,
+    description: `Up to ${formatDose(BOLUS_HARD_CAP_U)}. Kindose refuses any bolus above your maximum.`,
   },
   maxBasal: {
     label: 'Maximum basal',
-    description: `No program or temporary basal can run faster. It can’t be set above ${formatRate(BASAL_HARD_CAP_UH)}.`,
+    description: `Up to ${formatRate(BASAL_HARD_CAP_UH)}. No program or temporary basal can run above your maximum.`,
   },
   lowAlert: {
     label: 'Low alarm',

@@ -16,7 +16,7 @@ export function Avatar({ name, tone = 'brand', size = 44 }: AvatarProps) {
   const [initial = ''] = name.trim();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-      <Text weight="bold" color={tone} maxScale={1.2}>
+      <Text variant={size >= 64 ? 'heading' : 'body'} weight="bold" color={tone} maxScale={1.2}>
         {initial.toUpperCase()}
       </Text>
     </View>

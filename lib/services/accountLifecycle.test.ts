@@ -1,4 +1,4 @@
-import { FakePatch } from '../../dev/fakes/patch/FakePatch';
+import { pairFakePatch } from '../../dev/testing/pairFakePatch';
 import { saveSettings } from '../account/settingsRecord';
 import { saveGlucoseReading } from '../alarms/glucoseAlarms';
 import { readSettings } from '../records/settingsQueries';
@@ -97,23 +97,12 @@ describe('start-up', () => {
   });
 });
 
-async function pairPatch(phone) {
-  const fakePatch = new FakePatch(world.clock);
-  phone.adapters.bluetooth.addPeripheral(fakePatch);
-  const { patch } = phone.getState().wearer;
-  await patch.pair(fakePatch.hwAddress, fakePatch.pairingCode);
-  const segments = [{ startHour: 0, rateUh: 0.8 }];
-  await patch.activateProgram((await patch.saveProgram({ name: 'Weekday', segments })).programId);
-  await world.clock.advance(0);
-  return patch;
-}
-
 test('the background service runs from pairing until sign-out', async () => {
   const phone = await world.startPhoneAs(world.mia);
   const { backgroundService } = phone.adapters;
   expect(backgroundService.isRunning).toBe(false);
 
-  await pairPatch(phone);
+  await pairFakePatch(phone);
   expect(backgroundService.isRunning).toBe(true);
 
   await phone.account.signOut();
@@ -123,7 +112,7 @@ test('the background service runs from pairing until sign-out', async () => {
 describe('an ended login', () => {
   test('S3: during a bolus, Cancel works and queued records upload after sign-in', async () => {
     const phone = await world.startPhoneAs(world.mia);
-    const patch = await pairPatch(phone);
+    const patch = await pairFakePatch(phone);
     const entries = { carbsG: null, glucoseMgdl: null, isGlucoseTyped: false };
     await patch.deliverBolus({ ...entries, units: 5, confirmation: patch.createConfirmation() });
     await world.endLogins(world.mia);
@@ -175,7 +164,7 @@ describe('a second phone', () => {
   });
 
   test('has no patch, while guardians still see the running one', async () => {
-    await pairPatch(await world.startPhoneAs(world.mia));
+    await pairFakePatch(await world.startPhoneAs(world.mia));
     const phone = await world.startPhoneAs(world.mia, { replacePhone: true });
     await world.clock.advance(10 * MINUTE_MS);
 
@@ -247,7 +236,7 @@ describe('deletion', () => {
 
   test('leaves nothing of the account on the phone or the server', async () => {
     const phone = await world.startPhoneAs(world.mia);
-    await pairPatch(phone);
+    await pairFakePatch(phone);
     await logLowReading(phone);
     await phone.account.deleteAccount();
     await world.clock.advance(MINUTE_MS);
