@@ -6,7 +6,8 @@ import { seedDemoHistory } from '../demo/seedDemoHistory';
 
 process.loadEnvFile('dev/local.env');
 
-const { PORT = '8080', PORTAL_PORT = '5173' } = process.env;
+const PORT = process.env.PORT ?? '8080';
+const PORTAL_PORT = process.env.PORTAL_PORT ?? '5173';
 /** The app looks for its server one port below its own. */
 const APP_PORT = Number(PORT) + 1;
 const SERVER_URL = `http://127.0.0.1:${PORT}`;

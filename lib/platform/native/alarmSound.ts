@@ -5,7 +5,6 @@ import { createSerialQueue } from '../serialQueue';
 import type { AlarmSound } from '../types';
 import { ALARM_VIBRATION_PATTERN_MS } from './notificationChannels';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves assets by require.
 const ALARM_SOUND_ASSET: number = require('../../../assets/alarm.wav');
 
 export function createAlarmSound(): AlarmSound {
