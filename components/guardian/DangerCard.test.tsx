@@ -16,7 +16,7 @@ it('G5: shows an alarm that was open before the app connected', async () => {
 
 it('G5: shows an alarm that was raised while the socket was down, once it is back', async () => {
   const { server, mia, raiseAlarm, services } = await renderGuardianApp();
-  await screen.findByText('Patch active');
+  await screen.findByText('Mia’s patch is active');
   act(() => server.setReachable(false));
   raiseAlarm(mia);
 
@@ -28,7 +28,7 @@ it('G5: shows an alarm that was raised while the socket was down, once it is bac
 
 it('pins the danger of a wearer who is not selected', async () => {
   const { theo, raiseAlarm } = await renderGuardianApp();
-  await screen.findByText('Patch active');
+  await screen.findByText('Mia’s patch is active');
 
   act(() => void raiseAlarm(theo, { type: 'occlusion', value: '' }));
 
@@ -48,7 +48,7 @@ it('N3: shows the alarm in the guardian’s unit', async () => {
 
 it('opens the wearer of a tapped push and marks its alert seen', async () => {
   const { adapters, server, theo, raiseAlarm, advanceClock } = await renderGuardianApp();
-  await screen.findByText('Patch active');
+  await screen.findByText('Mia’s patch is active');
   const data = { kind: 'alarm', wearerId: theo.id, alertId: raiseAlarm(theo).id };
 
   act(() => adapters.notifications.tapNotification({ type: 'push', data }));

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
 import { Problem } from '../../dev/fakes/api/routeTypes';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -21,6 +22,16 @@ describe('without a share', () => {
 
     expect(await screen.findByText('No one shares with you yet')).toBeOnTheScreen();
     expect(screen.getByText('dana@example.com')).toBeOnTheScreen();
+  });
+
+  it('offers that email to the share sheet', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { advanceClock } = await renderApp({ role: 'guardian' });
+
+    await pressButton('Send them a message');
+    await advanceClock(0);
+
+    expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining('dana@example.com') });
   });
 });
 

@@ -74,7 +74,7 @@ export function GuardianHome() {
       {wearers && !isServerReachable && (
         <Banner
           tone="warning"
-          icon="wifi"
+          icon="cloud-offline"
           title={isOnline ? 'Can’t reach Kindose' : 'This phone is offline'}
           message="What you see may be out of date, and alerts may not arrive."
           action={{ label: 'Try again', onPress: refresh }}

@@ -87,7 +87,7 @@ export function AlertNotices({ wearer, isSelected }: AlertNoticesProps) {
           tone="brand"
           icon="notifications"
           title={`Test alert from ${wearer.displayName}`}
-          message={markSeen.isError ? 'Your answer wasn’t sent.' : 'Nothing is wrong.'}
+          message={markSeen.isError ? 'Your answer wasn’t sent.' : 'It’s only a test.'}
           action={{ label: 'Tell them it arrived', onPress: () => markSeen.mutate(test.id) }}
         />
       )}

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { mailCodeSchema } from '../../lib/account/inputRules';
 import type { Share } from '../../lib/api/types';
 import { isInviteExpired, MAX_SHARE_COUNT } from '../../lib/sharing/shares';
+import { spacing } from '../../lib/theme/metrics';
 import { useAccountForm } from '../account/useAccountForm';
 import { useNowMs } from '../hooks/useNowMs';
 import { useServices } from '../hooks/useServices';
@@ -49,7 +51,7 @@ export function InviteCard({
   });
 
   return (
-    <Card role="region" aria-label={`Invite from ${wearerName}`}>
+    <Card style={styles.card} role="region" aria-label={`Invite from ${wearerName}`}>
       <Row
         leading={<Avatar name={wearerName} tone={isExpired ? 'warning' : 'brand'} />}
         title={`${wearerName} invited you`}
@@ -66,7 +68,7 @@ export function InviteCard({
             control={control}
             name="inviteCode"
             label="Invite code"
-            hint={`It’s in the email sent to ${share.inviteEmail}.`}
+            hint="8 letters and digits, from the invite email."
             autoCapitalize="characters"
             autoComplete="one-time-code"
             returnKeyType="done"
@@ -91,3 +93,7 @@ export function InviteCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+});

@@ -96,7 +96,7 @@ function AcceptedInvite({ share: { wearerId, wearerName } }: { share: Share }) {
           icon="water"
           tone="warning"
           title={`Glucose is known only when ${wearerName} tests`}
-          detail="Kindose is not a continuous monitor. No alert does not mean that all is well."
+          detail="Kindose is not a continuous monitor. A low can go unnoticed between tests."
         />
         <Row
           icon="notifications"

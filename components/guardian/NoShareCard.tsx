@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import { Share, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../lib/theme/metrics';
 import { useAccount } from '../hooks/useServices';
+import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/FieldMessage';
 import type { IconName } from '../ui/Icon';
 import { MessageCard } from '../ui/States';
 import { Text } from '../ui/Text';
@@ -16,6 +19,12 @@ export function NoShareCard() {
 export function RequestShareCard({ icon, title }: { icon: IconName; title: string }) {
   const { email } = useAccount();
   const colors = useColors();
+  const request = useMutation({
+    mutationFn: () =>
+      Share.share({
+        message: `I’d like to be your guardian in Kindose. Open More, then Sharing, and invite ${email}`,
+      }),
+  });
   return (
     <MessageCard
       icon={icon}
@@ -27,6 +36,17 @@ export function RequestShareCard({ icon, title }: { icon: IconName; title: strin
           {email}
         </Text>
       </View>
+      <Button
+        label="Send them a message"
+        icon="share-outline"
+        variant="accent"
+        isCompact
+        onPress={() => request.mutate()}
+      />
+      <FieldMessage
+        error={request.error && 'The message couldn’t be started. Give them the email above.'}
+        isCentered
+      />
     </MessageCard>
   );
 }

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import {
-  describeLastBolus,
-  getInsulinStatus,
-  PATCH_STATE_LABELS,
-} from '../../lib/sharing/insulinStatus';
+import type { Device } from '../../lib/api/types';
+import { hasPatchStopped, getExpiresAtMs } from '../../lib/patch/selectors';
+import { describeLastBolus, getInsulinStatus } from '../../lib/sharing/insulinStatus';
 import type { WearerSnapshot } from '../../lib/sharing/wearerSnapshot';
 import { spacing } from '../../lib/theme/metrics';
 import { formatRecentTime } from '../../lib/units/dateFormat';
@@ -22,20 +20,36 @@ interface PatchStatusCardProps {
   isServerReachable: boolean;
 }
 
+const STATE_TEXTS: Record<Device['state'], string> = {
+  pairing: 'has not started',
+  active: 'is active',
+  suspended: 'is suspended',
+  occluded: 'is blocked',
+  expired: 'has expired',
+  empty: 'is empty',
+  removed: 'is removed',
+};
+
+/** It names the wearer, since another wearer's danger can be pinned right above it. */
 export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardProps) {
   const nowMs = useNowMs();
-  const { patch, lastSyncAt } = wearer;
+  const { name, patch, lastSyncAt } = wearer;
   const { staleAsOfMs, onBoardU, rateUh, temp } = getInsulinStatus(wearer, nowMs);
   const lastBolus = describeLastBolus(wearer, nowMs);
   const isStale = staleAsOfMs !== null;
   const isStopped = patch !== null && patch.state !== 'active';
   const color = isStale ? 'secondary' : 'text';
-  const title = patch ? `Patch ${PATCH_STATE_LABELS[patch.state].toLowerCase()}` : 'No patch';
+  const title = patch ? `${name}’s patch ${STATE_TEXTS[patch.state]}` : `${name} has no patch`;
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" weight="bold" color={isStopped ? 'danger' : color}>
+        <Text
+          role="heading"
+          weight="bold"
+          color={isStopped ? 'danger' : color}
+          style={styles.title}
+        >
           {title}
         </Text>
         {isStale && (
@@ -60,6 +74,9 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
             color={color}
           />
         )}
+        {patch && patch.batteryPct !== null && (
+          <Metric label="Battery" value={formatNumber(patch.batteryPct)} unit="%" color={color} />
+        )}
       </MetricRow>
       <Divider />
       <View style={styles.details}>
@@ -76,8 +93,12 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
             {lastBolus.note}
           </Text>
         ) : null}
-        {patch && patch.batteryPct !== null && (
-          <LabelledValue label="Battery" value={`${patch.batteryPct}%`} color={color} />
+        {patch && !hasPatchStopped(patch) && (
+          <LabelledValue
+            label="Expires"
+            value={formatRecentTime(getExpiresAtMs(patch), nowMs)}
+            color={color}
+          />
         )}
         {patch?.lastSeenAt && (
           <LabelledValue
@@ -105,5 +126,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  title: { flexShrink: 1 },
   details: { gap: 2 },
 });

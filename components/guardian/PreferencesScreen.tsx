@@ -28,7 +28,7 @@ const INTERVAL_OPTIONS = [
 
 export function PreferencesScreen() {
   return (
-    <Screen title="Units and alerts">
+    <Screen title="Preferences">
       <QueryContent
         query={usePreferences()}
         errorTitle="Couldn’t load your choices"

@@ -108,7 +108,7 @@ function AlertList({ wearer, unit }: WearerSectionProps) {
           <Row
             icon="shield-checkmark"
             title="No alerts"
-            detail="Lows, highs and patch problems show here."
+            detail="Lows, highs and patch faults go here."
           />
         )}
       </RowGroup>

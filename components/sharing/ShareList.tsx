@@ -33,7 +33,7 @@ export function SharesContent({ children }: { children: (shares: Share[]) => Rea
       {error && (
         <Banner
           tone="warning"
-          icon="wifi"
+          icon="cloud-offline"
           title="This list may be out of date"
           message={describeError(error)}
         />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeError } from '../../lib/api/apiError';
 import type { Share } from '../../lib/api/types';
@@ -20,12 +20,16 @@ interface ShareRowProps {
   onRevoke: (share: Share) => void;
 }
 
+/** On a narrower phone, an avatar would leave the text too little room beside the button. */
+const MIN_WIDTH_FOR_AVATAR = 360;
+
 export function GuardianRow({ share, onRevoke }: ShareRowProps) {
   const name = getGuardianLabel(share);
   const { isGuardianReachable } = share;
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   return (
     <Row
-      leading={<Avatar name={name} tone={isGuardianReachable ? 'brand' : 'warning'} />}
+      leading={hasAvatar && <Avatar name={name} tone={isGuardianReachable ? 'brand' : 'warning'} />}
       title={name}
       detail={isGuardianReachable ? 'Alerts are on' : 'Notifications are off. Alerts go by email.'}
       detailColor={isGuardianReachable ? 'secondary' : 'warning'}

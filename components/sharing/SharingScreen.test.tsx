@@ -61,14 +61,14 @@ it('offers to invite again after a decline', async () => {
   expect(await screen.findByDisplayValue('lee@example.com')).toBeOnTheScreen();
 });
 
-it('disables inviting at five, pending invites included', async () => {
+it('stops offering invites at five, pending invites included', async () => {
   await renderSharing((app) => {
     for (const name of ['Ada', 'Ben', 'Cy', 'Dana']) addGuardian(app, name);
     app.server.addInvite(app.account, 'lee@example.com');
   });
 
   expect(await screen.findByText(/^You can have 5 guardians/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Invite a guardian' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Invite a guardian' })).toBeNull();
 });
 
 it('shows how far a test alert got', async () => {

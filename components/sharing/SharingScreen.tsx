@@ -10,7 +10,6 @@ import {
 } from '../../lib/sharing/shares';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { FieldMessage } from '../ui/FieldMessage';
 import { Screen } from '../ui/Screen';
 import { MessageCard } from '../ui/States';
 import { EndShareDialog } from './EndShareDialog';
@@ -33,28 +32,30 @@ export function SharingScreen() {
     <Screen
       title="Sharing"
       footer={
-        <>
-          {isFull && (
-            <FieldMessage
-              hint={`You can have ${MAX_SHARE_COUNT} guardians, invites included. Revoke one to invite another.`}
-              isCentered
-            />
-          )}
+        !isFull && (
           <Button
             label="Invite a guardian"
             icon="person-add"
-            isDisabled={isFull}
             onPress={() => router.navigate('/sharing/invite')}
           />
-        </>
+        )
       }
     >
-      <Banner
-        tone="brand"
-        icon="shield-checkmark"
-        title="You decide who sees your data"
-        message="Guardians see your records and get your danger alerts. They can never control your patch."
-      />
+      {isFull ? (
+        <Banner
+          tone="brand"
+          icon="people"
+          title={`You can have ${MAX_SHARE_COUNT} guardians`}
+          message="Invites count too. Revoke one to invite someone else."
+        />
+      ) : (
+        <Banner
+          tone="brand"
+          icon="shield-checkmark"
+          title="You decide who sees your data"
+          message="Guardians see your records and get your danger alerts. They can never control your patch."
+        />
+      )}
       <SharesContent>
         {(loadedShares) => (
           <GuardianSections groups={groupShares(loadedShares)} onRevoke={setShareToRevoke} />
@@ -77,7 +78,7 @@ function GuardianSections({ groups, onRevoke }: GuardianSectionsProps) {
         <MessageCard
           icon="people"
           title="No guardians yet"
-          message="Invite a parent, partner or friend, so that someone knows when you need help."
+          message="Invite a parent, partner or friend, to be told when you need help."
         />
       )}
       <ShareSection

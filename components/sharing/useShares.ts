@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { invalidateApiQueries } from '../../lib/api/invalidateQueries';
 import type { Share } from '../../lib/api/types';
+import { applyShareChange } from '../../lib/sharing/shares';
 import { useAccount, useServices } from '../hooks/useServices';
 
 /** The account's pending and active shares, and those that the other side ended lately. */
@@ -10,7 +11,7 @@ export function useShares() {
   return useQuery({ queryKey: ['shares'], queryFn: ({ signal }) => api.listShares(signal) });
 }
 
-/** Changes a share, and settles once the lists show the change. */
+/** Changes a share. The list shows the change even if its refetch fails. */
 export function useShareMutation<Input = void>(
   changeShare: (input: Input) => Promise<Share>,
   onChanged: (share: Share) => void,
@@ -19,9 +20,13 @@ export function useShareMutation<Input = void>(
   const { role } = useAccount();
   return useMutation({
     mutationFn: changeShare,
-    onSuccess: async (share) => {
+    onSuccess: (share) => {
+      queryClient.setQueryData<Share[]>(
+        ['shares'],
+        (shares) => shares && applyShareChange(shares, share),
+      );
       const hasLostAccess = role === 'guardian' && share.state === 'revoked';
-      await invalidateApiQueries(queryClient, { type: hasLostAccess ? 'share_revoked' : 'shares' });
+      void invalidateApiQueries(queryClient, { type: hasLostAccess ? 'share_revoked' : 'shares' });
       onChanged(share);
     },
     // A refusal can mean that the other side changed the share first.

@@ -60,7 +60,7 @@ test('Home with data', async ({ guardian }) => {
   const { page, simulator } = guardian;
   const mia = buildMia([buildReading(112, 4), buildTempBasal(50, 18)]);
   await showSharingState(guardian, { wearers: [mia, THEO] });
-  await capture(guardian, 'Patch active', 'home-live', { hasVariants: true });
+  await capture(guardian, 'Mia’s patch is active', 'home-live', { hasVariants: true });
   await page.getByText('High glucose').scrollIntoViewIfNeeded();
   await capture(guardian, 'High glucose', 'home-today-and-alerts');
 
@@ -75,9 +75,9 @@ test('Home with data', async ({ guardian }) => {
   ];
   await showSharingState(guardian, { wearers: [mia, THEO, ...others] });
   await page.getByRole('radio', { name: /^Alexandria/ }).click();
-  await capture(guardian, 'Patch suspended', 'home-five-wearers', { hasVariants: true });
+  await capture(guardian, 'patch is suspended', 'home-five-wearers', { hasVariants: true });
   await page.getByRole('radio', { name: /^Jo/ }).click();
-  await capture(guardian, 'No patch', 'home-new-wearer');
+  await capture(guardian, 'Jo has no patch', 'home-new-wearer');
 
   const endedShare = buildShare({
     wearerId: 'theo',

@@ -3,6 +3,7 @@ import { describeAlarm, getAlarmGlucose } from '../report/alarmText';
 import { joinDetails } from '../report/recordDescription';
 import type { Tone } from '../theme/colors';
 import { formatDate, formatRecentTime, formatRelativeDay, formatTime } from '../units/dateFormat';
+import { formatReadingValue } from '../units/glucose';
 import { hasSeen } from './dangers';
 
 export interface AlertContext {
@@ -45,10 +46,11 @@ export function describeAlert(alert: Alert, context: AlertContext): AlertText {
   const { alarm } = alert;
   const timeText = formatAlertTime(alarm?.raisedAt ?? alert.createdAt, nowMs);
   if (alarm) {
-    const { title, detail } = describeAlarm(alarm, unit);
+    const { title } = describeAlarm(alarm, unit);
+    const glucose = getAlarmGlucose(alarm);
     return {
-      title,
-      detail: joinDetails(getAlarmGlucose(alarm) && detail, describeOutcome(alert, alarm, context)),
+      title: glucose ? `${title}, ${formatReadingValue(glucose, unit)}` : title,
+      detail: describeOutcome(alert, alarm, context),
       timeText,
       icon: 'warning',
       tone: alarm.type === 'high_glucose' && !alert.isOpen ? 'warning' : 'danger',

@@ -85,7 +85,7 @@ describe('needsSignal', () => {
 describe('describeDangerProgress', () => {
   it('does not count carbs from before the low', () => {
     expect(describeProgress([buildAlarmAlert(5)], [buildCarbs(60, 30)])).toBe(
-      'No answer from Mia yet. No carbs logged since.',
+      'No answer from Mia yet.\nNo carbs logged since.',
     );
   });
 
@@ -109,7 +109,17 @@ describe('describeDangerProgress', () => {
     });
 
     expect(describeProgress([alert], [buildReading(234, 2)], 'mmol')).toMatch(
-      /^Mia acknowledged at 1:23\sPM\. New reading: 13\.0 mmol\/L at 1:40\sPM\.$/,
+      /^Mia acknowledged at 1:23\sPM\.\nNew reading: 13\.0 mmol\/L at 1:40\sPM\.$/,
+    );
+  });
+
+  it('says that the wearer’s phone has gone silent', () => {
+    const [danger] = listDangers(
+      buildWearer('Mia', { lastSyncAt: getPastTime(20), alerts: [buildAlarmAlert(20)] }),
+    );
+
+    expect(describeDangerProgress(danger, 'mgdl', NOW_MS)).toContain(
+      'Their phone was last heard 20 min ago.',
     );
   });
 

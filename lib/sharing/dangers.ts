@@ -2,7 +2,7 @@ import type { Alarm, Alert, GlucoseUnit } from '../api/types';
 import { describeAlarm } from '../report/alarmText';
 import { formatRecentTime } from '../units/dateFormat';
 import { formatReading } from '../units/glucose';
-import { MINUTE_MS } from '../units/time';
+import { formatAge, isStale, MINUTE_MS } from '../units/time';
 import type { WearerSnapshot } from './wearerSnapshot';
 
 /** A wearer's open alarms of one type: a second low reading is the same emergency. */
@@ -81,13 +81,23 @@ function describeReadingSince({ wearer, alarm }: Danger, unit: GlucoseUnit, nowM
   return `New reading: ${formatReading(reading, unit)} at ${formatRecentTime(reading.takenAt, nowMs)}.`;
 }
 
-/** Tells what the wearer has done since the alarm: their answer, carbs and newest reading. */
+/** Tells what the wearer has done since the alarm, a line each: answer, carbs and newest reading. */
 export function describeDangerProgress(danger: Danger, unit: GlucoseUnit, nowMs: number): string {
   const { wearer, alarm } = danger;
   const answerText = alarm.ackAt
     ? `${wearer.name} acknowledged at ${formatRecentTime(alarm.ackAt, nowMs)}.`
     : `No answer from ${wearer.name} yet.`;
-  return [answerText, describeCarbsSince(danger, nowMs), describeReadingSince(danger, unit, nowMs)]
+  // Without it, "no answer" would read as known.
+  const silenceText =
+    wearer.lastSyncAt &&
+    isStale(wearer.lastSyncAt, nowMs) &&
+    `Their phone was last heard ${formatAge(wearer.lastSyncAt, nowMs)}.`;
+  return [
+    answerText,
+    describeCarbsSince(danger, nowMs),
+    describeReadingSince(danger, unit, nowMs),
+    silenceText,
+  ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }

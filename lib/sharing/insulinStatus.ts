@@ -1,20 +1,9 @@
-import type { Device } from '../api/types';
 import { getBasalStatus } from '../dosing/basalTimeline';
 import { calculateInsulinOnBoard } from '../dosing/insulinOnBoard';
 import { describeBolus } from '../report/insulinText';
 import { joinDetails } from '../report/recordDescription';
 import { formatRecentTime, formatRelativeDay } from '../units/dateFormat';
 import { findSilentDevice, type WearerSnapshot } from './wearerSnapshot';
-
-export const PATCH_STATE_LABELS: Record<Device['state'], string> = {
-  pairing: 'Starting',
-  active: 'Active',
-  suspended: 'Suspended',
-  occluded: 'Blocked',
-  expired: 'Expired',
-  empty: 'Empty',
-  removed: 'Removed',
-};
 
 export interface InsulinStatus {
   /** The time that the figures describe, when it is over 15 minutes ago. */

@@ -1,4 +1,4 @@
-import { countGuardianSlots, groupShares, isInviteExpired } from './shares';
+import { applyShareChange, countGuardianSlots, groupShares, isInviteExpired } from './shares';
 import { buildShare, getPastTime, NOW_MS } from './testing/fixtures';
 
 it('counts pending invites towards the limit, and ended shares not', () => {
@@ -30,4 +30,22 @@ it.each([
   [0, true],
 ])('decides the expiry of an invite %d min past inviteExpiresAt', (ageMin, expected) => {
   expect(isInviteExpired({ inviteExpiresAt: getPastTime(ageMin) }, NOW_MS)).toBe(expected);
+});
+
+describe('applyShareChange', () => {
+  const [first, second] = [buildShare({ state: 'pending' }), buildShare()];
+
+  it('appends a new invite', () => {
+    expect(applyShareChange([second], first)).toEqual([second, first]);
+  });
+
+  it('keeps the index of a changed share', () => {
+    const accepted = { ...first, state: 'active' };
+
+    expect(applyShareChange([first, second], accepted)).toEqual([accepted, second]);
+  });
+
+  it('removes a share that the account ended', () => {
+    expect(applyShareChange([first, second], { ...second, state: 'revoked' })).toEqual([first]);
+  });
 });

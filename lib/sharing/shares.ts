@@ -29,6 +29,14 @@ export function groupShares(shares: readonly Share[]): ShareGroups {
   };
 }
 
+/** Returns the list after the account's own change. A share that it ended itself is not listed. */
+export function applyShareChange(shares: readonly Share[], changedShare: Share): Share[] {
+  const otherShares = shares.filter(({ id }) => id !== changedShare.id);
+  if (changedShare.state === 'declined' || changedShare.state === 'revoked') return otherShares;
+  if (otherShares.length === shares.length) return [...shares, changedShare];
+  return shares.map((share) => (share.id === changedShare.id ? changedShare : share));
+}
+
 export function countGuardianSlots({ active, pending }: ShareGroups): number {
   return active.length + pending.length;
 }
