@@ -13,7 +13,9 @@ import { checkMaxBasal } from '../../lib/dosing/settingsRules';
 import { selectBasalStatus, selectPatchNowMs } from '../../lib/patch/selectors';
 import type { PatchState } from '../../lib/patch/types';
 import { useServices, useWearer } from '../hooks/useServices';
+import { Checkbox } from '../ui/Checkbox';
 import { ConfirmDialog } from '../ui/Dialog';
+import { FieldMessage } from '../ui/FieldMessage';
 import { showSnackbar } from '../ui/Snackbar';
 import { TextField } from '../ui/TextField';
 import { SETTING_TEXTS } from './settingTexts';
@@ -47,6 +49,7 @@ export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [raisedValue, setRaisedValue] = useState<number | null>(null);
+  const [checkedValue, setCheckedValue] = useState<number | null>(null);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   function saveValue(value: number) {
@@ -73,17 +76,27 @@ export function SettingEditor({ name, settings, onClose }: SettingEditorProps) {
   // presented while another is being dismissed.
   if (raisedValue !== null) {
     const newText = formatSetting(name, raisedValue, unit);
+    const isChecked = checkedValue === raisedValue;
     return (
       <ConfirmDialog
         title={`Raise your ${label.toLowerCase()}?`}
         message={`From ${initialText} to ${newText}. This limit protects you from too much insulin. Raise it only as your care team advises.`}
         confirmLabel={`Raise to ${newText}`}
         cancelLabel="Go back"
+        isConfirmDisabled={!isChecked}
         isBusy={save.isPending}
         error={save.isError ? SAVE_ERROR_TEXT : null}
         onConfirm={() => saveValue(raisedValue)}
         onDismiss={() => setRaisedValue(null)}
-      />
+      >
+        {/* The button takes the position of Save, so a double tap must not confirm it. */}
+        <Checkbox
+          label={`Yes, allow up to ${newText}`}
+          isChecked={isChecked}
+          onChange={(shouldCheck) => setCheckedValue(shouldCheck ? raisedValue : null)}
+        />
+        <FieldMessage hint={isChecked ? null : 'Tick the box to continue.'} />
+      </ConfirmDialog>
     );
   }
   if (isDiscarding) {

@@ -38,8 +38,10 @@ test('saves and uploads a value typed with a decimal comma', async () => {
 
 test('raises a maximum only after a confirmation', async () => {
   await editSetting('Maximum bolus', '15');
+  await pressButton('Raise to 15 U');
   expect(getUploadedSettings().maxBolus).toBe(10);
 
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Yes, allow up to 15 U' }));
   await pressButton('Raise to 15 U');
   expect(getUploadedSettings().maxBolus).toBe(15);
 });
