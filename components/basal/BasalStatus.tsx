@@ -28,7 +28,12 @@ export function BasalStatus() {
   if (!patch || patch.state === 'pairing') {
     const block = createBlock(patch ? 'pairing' : 'noPatch');
     if (areDevicesLocked) return <DevicesLockedBanner />;
-    return <BlockBanner title="No basal insulin is running" block={block} />;
+    return (
+      <BlockBanner
+        title={patch ? 'Your patch hasn’t started' : 'No patch is paired'}
+        block={block}
+      />
+    );
   }
   const end = describePatchEnd(patch);
   if (end) {

@@ -22,16 +22,16 @@ export function ProgramCard({ program, badge, hasSegmentList, children }: Progra
   const { name, segments } = program;
   return (
     <Card>
-      <View style={styles.header}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="subtitle">
+      <View>
+        <View style={styles.header}>
+          <Text role="heading" variant="subtitle" style={styles.name}>
             {name}
           </Text>
-          <Text variant="caption" color="secondary">
-            {describeDailyUnits(segments)} · {formatRateRange(segments)}
-          </Text>
+          {badge}
         </View>
-        {badge}
+        <Text variant="caption" color="secondary">
+          {describeDailyUnits(segments)} · {formatRateRange(segments)}
+        </Text>
       </View>
       <BasalGraph segments={segments} height={84} />
       {hasSegmentList && (
@@ -52,6 +52,6 @@ export function ProgramCard({ program, badge, hasSegmentList, children }: Progra
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { Card } from '../ui/Card';
 import { LabelledValue } from '../ui/Figures';
 import { TextField } from '../ui/TextField';
 import { BasalGraph } from './BasalGraph';
-import { SegmentEditor, SegmentList } from './SegmentEditor';
+import { SegmentEditor } from './SegmentEditor';
 import type { ProgramForm } from './useProgramForm';
 
 interface ProgramFieldsProps {
@@ -40,14 +40,13 @@ export function ProgramFields({ form, previousSegments }: ProgramFieldsProps) {
         />
       </Card>
       <SegmentEditor form={form} />
-      {hasSeveralSegments && <SegmentList form={form} />}
       {form.canAddSegment && (
         <Button label="Add a segment" icon="add" variant="link" onPress={form.addSegment} />
       )}
       <Card>
         <TextField
           label="Program name"
-          placeholder="Weekday"
+          placeholder="For example, Weekend"
           value={form.name}
           onChangeText={form.setName}
           error={form.name === '' ? null : form.nameError}

@@ -47,7 +47,7 @@ export function TempBasalDialog({ request, onSent, onDismiss }: TempBasalDialogP
       onDismiss={onDismiss}
     >
       <Text variant="subtitle" weight="semibold" color="insulin">
-        {describeTempBasal(request, scheduledRateUh, nowMs)}
+        {describeTempBasal(request, scheduledRateUh, nowMs).replace(': ', ':\n')}
       </Text>
       <Text color="secondary">
         {temp && !start.isPending ? `It replaces the running ${temp.percent}%. ` : ''}

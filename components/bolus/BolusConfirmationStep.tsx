@@ -74,7 +74,7 @@ export function BolusConfirmationStep({
       <DoseWarning form={form} units={units} />
       <DoseCard
         units={units}
-        unit={units === 1 ? 'unit' : 'units'}
+        caption={units === 1 ? 'unit' : 'units'}
         spokenLabel={formatDoseInWords(units)}
         color={isExpired ? 'secondary' : 'text'}
       >

@@ -7,6 +7,7 @@ import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { usePatchState } from '../patch/usePatchState';
 import { Card } from '../ui/Card';
+import { FieldMessage } from '../ui/FieldMessage';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useIsLargeText } from '../ui/useTextScale';
@@ -33,7 +34,6 @@ export function BolusEntryCard({ form }: { form: BolusForm }) {
           inputMode="decimal"
           value={carbs.text}
           onChangeText={form.setCarbsText}
-          hint={form.areCarbsLogged ? 'Won’t be logged twice' : null}
           error={carbs.error}
           style={fieldStyle}
         />
@@ -55,6 +55,7 @@ export function BolusEntryCard({ form }: { form: BolusForm }) {
           {formatAge(prefilledReading.takenAt, nowMs)}
         </Text>
       )}
+      {form.areCarbsLogged && <FieldMessage hint="These carbs won’t be logged twice." />}
     </Card>
   );
 }

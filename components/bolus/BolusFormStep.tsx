@@ -74,9 +74,9 @@ export function BolusFormStep({ form, onConfirm }: BolusFormStepProps) {
         hint={`Steps of ${formatDose(DOSE_STEP_U)} · your maximum is ${formatDose(maxBolus)}`}
       />
       <Button
-        label="Log an injection instead"
+        label={form.isLow ? 'Log carbs without insulin' : 'Log an injection instead'}
         variant="link"
-        onPress={() => router.navigate('/log/injection')}
+        onPress={() => router.navigate(form.isLow ? '/log/carbs' : '/log/injection')}
       />
       {discardDialog}
     </Screen>

@@ -8,7 +8,7 @@ import type { Confirmation } from '../../lib/patch/types';
 import { useRecentReadings } from '../home/useRecentReadings';
 import { useWearer } from '../hooks/useServices';
 import { Screen } from '../ui/Screen';
-import { QueryContent } from '../ui/States';
+import { ErrorState, LoadingState } from '../ui/States';
 import { BolusConfirmationStep } from './BolusConfirmationStep';
 import { BolusFormStep } from './BolusFormStep';
 import { useBolusForm } from './useBolusForm';
@@ -28,17 +28,20 @@ type BolusStep =
 export function BolusScreen({ retryOfId }: { retryOfId?: string }) {
   const readingsQuery = useRecentReadings();
   const bolusQuery = useBolusRecord(retryOfId);
+  const failedQuery = [readingsQuery, bolusQuery].find((query) => query.isError);
 
-  // Without the latest reading the calculator could miss a low.
-  if (readingsQuery.data === undefined || bolusQuery.data === undefined) {
+  // With a missing or cached reading the calculator could miss a low.
+  if (!readingsQuery.isFetchedAfterMount || !readingsQuery.data || bolusQuery.data === undefined) {
     return (
       <Screen title="Bolus" navigation="close">
-        <QueryContent<unknown>
-          query={readingsQuery.data ? bolusQuery : readingsQuery}
-          errorTitle="Couldn’t load your records"
-        >
-          {() => null}
-        </QueryContent>
+        {failedQuery ? (
+          <ErrorState
+            title="Couldn’t load your records"
+            onRetry={() => void failedQuery.refetch()}
+          />
+        ) : (
+          <LoadingState />
+        )}
       </Screen>
     );
   }

@@ -5,16 +5,13 @@ import type { ColorName, Tone } from '../../lib/theme/colors';
 import { spacing } from '../../lib/theme/metrics';
 import { formatNumber } from '../../lib/units/numbers';
 import { Card } from '../ui/Card';
-import { Quantity } from '../ui/Figures';
 import { IconTile, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface DoseCardProps {
   units: number;
-  /** Beside the number. */
-  unit?: string;
   /** Under the number. */
-  caption?: string;
+  caption: string;
   spokenLabel: string;
   color?: ColorName;
   icon?: IconName;
@@ -25,7 +22,6 @@ interface DoseCardProps {
 /** The one large number of a confirmation, a running bolus or its result. */
 export function DoseCard({
   units,
-  unit,
   caption,
   spokenLabel,
   color,
@@ -37,12 +33,12 @@ export function DoseCard({
     <Card style={styles.card}>
       <IconTile name={icon} tone={tone} size={48} />
       <View accessible role="group" aria-label={spokenLabel} style={styles.dose}>
-        <Quantity variant="giant" value={formatNumber(units)} unit={unit} color={color} />
-        {caption ? (
-          <Text variant="subtitle" weight="regular" align="center">
-            {caption}
-          </Text>
-        ) : null}
+        <Text variant="giant" color={color}>
+          {formatNumber(units)}
+        </Text>
+        <Text variant="subtitle" weight="regular" align="center">
+          {caption}
+        </Text>
       </View>
       {children}
     </Card>
@@ -50,6 +46,6 @@ export function DoseCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  card: { alignItems: 'center', paddingVertical: spacing.lg },
   dose: { alignItems: 'center', marginBottom: spacing.xs },
 });

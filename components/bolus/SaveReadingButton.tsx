@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
 import { toIsoTime } from '../../lib/units/time';
 import { useServices, useWearer } from '../hooks/useServices';
-import { usePatchCommand } from '../patch/usePatchCommand';
 import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
 
@@ -28,12 +29,15 @@ export function SaveReadingButton({ valueMgdl, onSaved }: SaveReadingButtonProps
     } as const;
     return records.transact((transaction) => saveGlucoseReading(transaction, reading, nowMs));
   }
-  const saving = usePatchCommand(saveReading, onSaved);
+  const saving = useMutation({ mutationFn: saveReading, onSuccess: onSaved });
 
   return (
     <>
-      <FieldMessage error={saving.error} isCentered />
-      <Button label="Save reading" isBusy={saving.isPending} onPress={saving.send} />
+      <FieldMessage
+        error={saving.error && 'The reading couldn’t be saved. Try again.'}
+        isCentered
+      />
+      <Button label="Save reading" isBusy={saving.isPending} onPress={() => saving.mutate()} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { Settings } from '../../lib/api/types';
 import type { NoSuggestionReason } from '../../lib/dosing/bolusSuggestion';
 import { spacing } from '../../lib/theme/metrics';
 import { convertFromMgdl, formatGlucoseValue, formatReading } from '../../lib/units/glucose';
-import { formatDose, formatDoseInWords } from '../../lib/units/insulin';
+import { DOSE_STEP_U, formatDose, formatDoseInWords } from '../../lib/units/insulin';
 import { formatNumber } from '../../lib/units/numbers';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
@@ -27,13 +27,14 @@ interface NoSuggestionProps {
 export function SuggestionCard({ form }: { form: BolusForm }) {
   const { settings } = usePatchState();
   const { suggestion, carbs, glucose } = form;
-  if (suggestion.suggestedU === null) return <NoSuggestion form={form} {...suggestion} />;
-  if (form.hasEntryError) {
+  if (form.hasEntryError && !form.isLow) {
     const message = 'The suggestion appears once carbs and glucose are valid.';
     return <NoSuggestion form={form} reason="noInput" message={message} />;
   }
+  if (suggestion.suggestedU === null) return <NoSuggestion form={form} {...suggestion} />;
 
   const { suggestedU, carbsU, correctionU, insulinOnBoardU } = suggestion;
+  const isUsed = form.amount.value === suggestedU;
   return (
     <Card style={styles.card}>
       {carbsU !== null && (
@@ -53,15 +54,17 @@ export function SuggestionCard({ form }: { form: BolusForm }) {
         <Divider />
       </View>
       <View style={styles.total}>
-        <Text variant="subtitle" style={styles.totalText}>
-          Suggested {formatDose(suggestedU)}
-        </Text>
+        <View style={styles.totalText}>
+          <Text variant="subtitle">Suggested {formatDose(suggestedU).replace(' ', '\u00A0')}</Text>
+          {suggestedU > 0 && <FieldMessage hint={`Rounded down to ${formatDose(DOSE_STEP_U)}`} />}
+        </View>
         {suggestedU > 0 && (
           <Button
-            label="Use"
-            accessibilityLabel={`Use ${formatDoseInWords(suggestedU)}`}
+            label={isUsed ? 'Used' : 'Use'}
+            accessibilityLabel={`${isUsed ? 'Using' : 'Use'} ${formatDoseInWords(suggestedU)}`}
             variant="accent"
             isCompact
+            isDisabled={isUsed}
             onPress={() => form.setAmountText(formatNumber(suggestedU))}
           />
         )}
@@ -81,22 +84,24 @@ function NoSuggestion({ form, reason, message }: NoSuggestionProps) {
   const nowMs = useNowMs();
   const { glucose, recentReading } = form;
 
-  if (reason === 'lowGlucose' || reason === 'meterHigh') {
-    const cause =
-      glucose.value === null && recentReading
-        ? `Last reading: ${formatReading(recentReading, unit)}, ${formatAge(recentReading.takenAt, nowMs)}. `
-        : '';
-    return (
-      <Banner
-        tone={reason === 'lowGlucose' ? 'danger' : 'warning'}
-        icon="warning"
-        title={reason === 'lowGlucose' ? 'No suggestion while you’re low' : 'No suggestion'}
-        message={cause + message}
-      />
-    );
-  }
+  const cause =
+    glucose.value === null && recentReading
+      ? `Last reading: ${formatReading(recentReading, unit)}, ${formatAge(recentReading.takenAt, nowMs)}. `
+      : '';
+
   return (
     <>
+      {reason === 'lowGlucose' && (
+        <Banner
+          tone="danger"
+          icon="warning"
+          title="No suggestion while you’re low"
+          message={cause + message}
+        />
+      )}
+      {reason === 'meterHigh' && (
+        <Banner tone="warning" icon="warning" title="No suggestion" message={cause + message} />
+      )}
       {reason === 'notSetUp' && (
         <Banner
           tone="brand"

@@ -26,7 +26,7 @@ interface GlucoseSparklineProps {
 }
 
 export const SPARKLINE_SPAN_MS = 12 * HOUR_MS;
-const HEIGHT = 56;
+const HEIGHT = 72;
 const DOT_INSET = 6;
 
 export function GlucoseSparkline({ readings, unit, thresholds, nowMs }: GlucoseSparklineProps) {
@@ -92,5 +92,5 @@ export function GlucoseSparkline({ readings, unit, thresholds, nowMs }: GlucoseS
 
 const styles = StyleSheet.create({
   band: { position: 'absolute', left: 0, right: 0, borderRadius: 6 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
 });

@@ -9,7 +9,12 @@ import { QueryContent } from '../ui/States';
 import { GlucoseCard } from './GlucoseCard';
 import { useRecentReadings } from './useRecentReadings';
 
-export function HomeGlucose() {
+interface HomeGlucoseProps {
+  /** Leaves out the sparkline, so that the patch's figures stay in view under a banner. */
+  isCompact: boolean;
+}
+
+export function HomeGlucose({ isCompact }: HomeGlucoseProps) {
   const { settings } = usePatchState();
   const hasMeter = useStore(useWearer().meter.state, (state) => state.meter !== null);
   return (
@@ -18,7 +23,7 @@ export function HomeGlucose() {
         latestReading ? (
           <GlucoseCard
             latestReading={latestReading}
-            readings={readings}
+            readings={isCompact ? [] : readings}
             unit={settings.unit}
             thresholds={settings}
           />

@@ -38,7 +38,7 @@ export function HomeShortcuts() {
   const surface = useCardSurface();
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.shortcuts}>
+    <View style={[styles.shortcuts, isLargeText && styles.wrapped]}>
       {SHORTCUTS.map(({ label, spokenLabel, icon, color, href }) => (
         <Touchable
           key={label}
@@ -61,14 +61,14 @@ export function HomeShortcuts() {
 const styles = StyleSheet.create({
   shortcuts: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-  shortcut: { alignItems: 'center', gap: 4 },
+  wrapped: { flexWrap: 'wrap' },
+  shortcut: { minWidth: 56, alignItems: 'center', gap: 4 },
   wideShortcut: { flexGrow: 1, flexBasis: '33%' },
   tile: {
-    width: 52,
+    width: 56,
     height: controlHeight.compact,
     alignItems: 'center',
     justifyContent: 'center',

@@ -43,8 +43,7 @@ export function InsulinTiles() {
         unit="U"
         spokenUnit="units"
         href="/history"
-        value={formatNumber(selectInsulinOnBoard(state, nowMs))}
-        note={describeLastDose(state)}
+        {...describeInsulinOnBoard(state, nowMs)}
       />
       <Tile
         label="Basal now"
@@ -57,10 +56,17 @@ export function InsulinTiles() {
   );
 }
 
-function describeLastDose({ recentBoluses }: PatchState): string {
+function describeInsulinOnBoard(state: PatchState, nowMs: number): TileContent {
+  const { patch, recentBoluses } = state;
+  const value = formatNumber(selectInsulinOnBoard(state, nowMs));
   const lastBolus = recentBoluses.filter((bolus) => getCountedUnits(bolus) > 0).at(-1);
-  if (!lastBolus) return 'No recent bolus';
-  return `Last ${formatDose(getCountedUnits(lastBolus))}, ${formatTime(lastBolus.startedAt)}`;
+  if (!lastBolus) return { value, note: 'No recent bolus' };
+  // The figure does not decay past the patch's last status.
+  if (patch && isStale(getLastStatusAt(patch), nowMs)) {
+    return { value, note: `As of ${formatTime(getLastStatusAt(patch))}`, color: 'secondary' };
+  }
+  const lastDose = formatDose(getCountedUnits(lastBolus));
+  return { value, note: `Last ${lastDose}, ${formatTime(lastBolus.startedAt)}` };
 }
 
 function describeBasalNow(state: PatchState, nowMs: number): TileContent {

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { AlarmType } from '../../lib/alarms/types';
 import { selectBasalStatus } from '../../lib/patch/selectors';
 import { WarningNotices } from '../alarms/WarningNotices';
 import { useNowMs } from '../hooks/useNowMs';
-import { usePermissions } from '../hooks/useServices';
+import { usePermissions, useWearer } from '../hooks/useServices';
 import { InjectionOptions } from '../patch/InjectionOptions';
 import { NoPatchCard } from '../patch/NoPatchCard';
 import { usePatchState } from '../patch/usePatchState';
@@ -13,12 +14,12 @@ import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
 import { Screen } from '../ui/Screen';
 import { useIsLargeText } from '../ui/useTextScale';
-import { HomeBanner } from './HomeBanner';
 import { HomeGlucose } from './HomeGlucose';
 import { HomeHeader } from './HomeHeader';
 import { HomePatchCard } from './HomePatchCard';
 import { HomeShortcuts } from './HomeShortcuts';
 import { InsulinTiles } from './InsulinTiles';
+import { useHomeBanner } from './useHomeBanner';
 
 /** On a shorter window the shortcuts scroll with the content, and only Bolus stays in view. */
 const PINNED_SHORTCUTS_MIN_HEIGHT = 740;
@@ -27,6 +28,8 @@ export function WearerHome() {
   const state = usePatchState();
   const { patch, recentBoluses, basalEvents } = state;
   const { stop } = selectBasalStatus(state, useNowMs());
+  const banner = useHomeBanner();
+  const hasWarning = useStore(useWearer().alarms.state, ({ warnings }) => warnings.length > 0);
   const isTall = useWindowDimensions().height >= PINNED_SHORTCUTS_MIN_HEIGHT;
   const areShortcutsPinned = !useIsLargeText() && isTall;
   const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;
@@ -45,10 +48,10 @@ export function WearerHome() {
 
   return (
     <Screen isTab header={<HomeHeader />} footer={footer}>
-      <HomeBanner />
+      {banner}
       <WarningNotices hiddenTypes={bannerAlarmTypes} />
       {!patch && <NoPatchCard />}
-      <HomeGlucose />
+      <HomeGlucose isCompact={banner !== null || hasWarning || isDeliveryInterrupted} />
       {(patch || recentBoluses.length > 0) && <InsulinTiles />}
       {patch && <HomePatchCard patch={patch} />}
       {isDeliveryInterrupted && <InjectionOptions />}

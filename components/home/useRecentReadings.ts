@@ -9,6 +9,7 @@ export function useRecentReadings() {
   const { clock } = useServices().adapters;
   return useQuery({
     queryKey: ['records', 'recentReadings'],
+    refetchOnMount: 'always',
     queryFn: async () => {
       const startMs = clock.getTimeMs() - SPARKLINE_SPAN_MS;
       const [[latestReading], readings] = await Promise.all([

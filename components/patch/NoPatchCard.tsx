@@ -11,7 +11,9 @@ export function NoPatchCard() {
   const isFirstPatch = usePatchState().basalEvents.length === 0;
   return (
     <MessageCard
-      illustration={<PatchIllustration />}
+      illustration={
+        isFirstPatch ? <PatchIllustration /> : <PatchIllustration tone="warning" width={84} />
+      }
       title={isFirstPatch ? 'Pair your first patch' : 'No patch is paired'}
       message={
         isFirstPatch

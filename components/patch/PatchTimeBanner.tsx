@@ -43,7 +43,7 @@ export function PatchTimeBanner({ offsetMin }: { offsetMin: number }) {
         icon="globe-outline"
         title={`Your patch is ${difference} ${offsetMin > 0 ? 'behind' : 'ahead'}`}
         message="Basal rates follow its clock."
-        action={{ label: 'Update patch time', onPress: openDialog }}
+        action={{ label: 'Update it', onPress: openDialog }}
       />
       {isConfirming && (
         <ConfirmDialog

@@ -18,7 +18,7 @@ export function UnconfirmedCommandBanner() {
       tone="warning"
       icon="help-circle"
       title={`${COMMAND_NAMES[pendingCommand.type]} not confirmed`}
-      message="Your patch didn’t answer, so it may or may not have started. Hold your phone next to it."
+      message="Your patch didn’t answer, but it may have started. Hold your phone next to it."
     >
       <CheckStatusButton variant="secondary" isCompact />
     </Banner>

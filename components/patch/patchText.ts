@@ -13,7 +13,7 @@ export interface PatchStatusText {
 const STATE_TEXTS: Record<Device['state'], PatchStatusText> = {
   pairing: { label: 'Not started', tone: 'warning', icon: 'hourglass' },
   active: { label: 'Active', tone: 'inRange', icon: 'bluetooth' },
-  suspended: { label: 'Suspended', tone: 'warning', icon: 'pause' },
+  suspended: { label: 'Suspended', tone: 'danger', icon: 'pause' },
   occluded: { label: 'Blocked', tone: 'danger', icon: 'alert-circle' },
   expired: { label: 'Expired', tone: 'danger', icon: 'alert-circle' },
   empty: { label: 'Empty', tone: 'danger', icon: 'alert-circle' },

@@ -84,7 +84,7 @@ export function LabelledValue({ label, value, color }: LabelledValueProps) {
       <Text color="secondary" style={styles.shrinking}>
         {label}
       </Text>
-      <Text weight="bold" color={color} style={styles.shrinking}>
+      <Text weight="bold" color={color} align="right" style={styles.value}>
         {value}
       </Text>
     </View>
@@ -103,4 +103,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   shrinking: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fontFamilies, spacing } from '../../lib/theme/metrics';
@@ -22,6 +23,8 @@ interface StepperProps {
   max: number;
   error?: string | null;
   hint?: string | null;
+  /** Related controls, in the same card. */
+  children?: ReactNode;
 }
 
 const MAX_DISPLAY_LENGTH = 4;
@@ -39,6 +42,7 @@ export function Stepper({
   max,
   error,
   hint,
+  children,
 }: StepperProps) {
   const colors = useColors();
   const isLong = value.length > MAX_DISPLAY_LENGTH;
@@ -94,6 +98,7 @@ export function Stepper({
         />
       </View>
       <FieldMessage error={error} hint={hint} isCentered />
+      {children}
     </Card>
   );
 }

@@ -40,7 +40,7 @@ test('Basal programs', async ({ wearer }) => {
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Edit Weekday').click();
-  await page.getByRole('radio', { name: /^4\sAM/ }).click();
+  await getButton(page, /^4\sAM/).click();
   await rateField.fill('2.5');
   await page.getByText('Daily total').scrollIntoViewIfNeeded();
   await capture('above your maximum', 'editor-above-maximum');

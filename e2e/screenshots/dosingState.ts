@@ -15,15 +15,17 @@ export const WEEKDAY_SEGMENTS = [
 const EARLIER_READINGS_BY_AGE_MIN = { 700: 104, 560: 95, 420: 131, 300: 198, 180: 152 };
 
 /** Returns a function that waits for a text, then saves the screen under `directory`. */
-export function createCapture({ page }, directory) {
+export function createCapture({ page, simulator }, directory) {
   return async (expectedText, name, options) => {
     await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+    await simulator.waitUntilIdle();
     await captureScreen(page, `${directory}/${name}`, options);
   };
 }
 
 export async function acknowledgeAlarm({ page }) {
   await getButton(page, 'Acknowledge').click();
+  await getButton(page, 'Acknowledge').waitFor({ state: 'hidden' });
 }
 
 /** Gives the wearer therapy settings, a running patch, half a day of readings and a past bolus. */
@@ -54,12 +56,13 @@ export async function setUpWearer({ simulator }, latestMgdl = 118) {
     source: 'injection',
     carbsG: null,
     glucoseMgdl: null,
-    startedAt: getPastTime(144),
-    endedAt: getPastTime(144),
+    startedAt: getPastTime(145),
+    endedAt: getPastTime(145),
     deviceId: null,
     isUnconfirmed: false,
     hasInvalidReport: false,
     stopReason: null,
   };
   await simulator.saveRecords([...readings, { table: 'boluses', payload: injection }]);
+  await simulator.waitUntilIdle();
 }

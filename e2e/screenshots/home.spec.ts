@@ -18,13 +18,14 @@ test('Home while the patch delivers', async ({ wearer }) => {
   await setUpWearer(wearer);
   await linkGuardian(wearer, await createUser('guardian'));
   await linkGuardian(wearer, await createUser('guardian', 'Sam'));
+  await page.getByText('In range').waitFor();
   await capture('2 guardians', 'active', VARIANTS);
 
   await simulator.configurePhone({ isOnline: false });
   await capture('You’re offline', 'offline');
   await simulator.configurePhone({ isOnline: true, timeZone: 'America/Bogota' });
   await capture('Your patch is 5 h ahead', 'patch-time');
-  await getButton(page, /Update patch time/).click();
+  await getButton(page, /Update it/).click();
   await capture('Use your phone’s time?', 'patch-time-confirmation');
   await getButton(page, 'Not now').click();
   await simulator.configurePhone({ timeZone: null });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { PatchState } from '../../lib/patch/types';
@@ -18,12 +19,13 @@ import { usePatchState } from '../patch/usePatchState';
 import { Banner } from '../ui/Banner';
 import { ActiveBolusBanner } from './ActiveBolusBanner';
 
-/** Home's one banner: the first condition that holds, most urgent first. */
-export function HomeBanner() {
+/** Returns Home's one banner: the first condition that holds, most urgent first. */
+export function useHomeBanner(): ReactElement | null {
   const state = usePatchState();
   const nowMs = useNowMs();
   const { areDevicesLocked } = usePermissions();
   const timeOffsetMin = usePatchTimeOffsetMin();
+  const sharingBanner = useSharingBanner();
   const patchBanner = describeDeliveryStop(state, nowMs) ?? describeConnectionLoss(state, nowMs);
 
   if (state.activeBolus) return <ActiveBolusBanner bolus={state.activeBolus} />;
@@ -33,7 +35,7 @@ export function HomeBanner() {
     return <DevicesLockedBanner />;
   }
   if (timeOffsetMin !== 0) return <PatchTimeBanner offsetMin={timeOffsetMin} />;
-  return <SharingBanner />;
+  return sharingBanner;
 }
 
 function describeDeliveryStop(state: PatchState, nowMs: number): BannerContent | null {
@@ -61,7 +63,7 @@ function describeDeliveryStop(state: PatchState, nowMs: number): BannerContent |
   );
 }
 
-function SharingBanner() {
+function useSharingBanner(): ReactElement | null {
   const { account } = useServices();
   const isSignInRequired = useAppState((state) => state.isSignInRequired);
   const isOnline = useAppState((state) => state.isOnline);
