@@ -1,5 +1,4 @@
-import type { TableRecord } from '../../lib/api/types';
-import { saveRestoredRecords } from '../../lib/records/syncQueries';
+import { restoreRecords } from '../../lib/sync/restoreRecords';
 import { SECOND_MS } from '../../lib/units/time';
 import { checkController, checkRecords, checkStops } from './invariants';
 import type { AppProcess } from './SimulatedPhone';
@@ -72,11 +71,6 @@ export async function uploadRecords(world: World): Promise<void> {
   await world.uploadRecords(await world.openApp());
 }
 
-function unpairDevice(record: TableRecord): TableRecord {
-  if (record.table !== 'devices') return record;
-  return { ...record, payload: { ...record.payload, state: 'removed' } };
-}
-
 /** The second phone restores the last upload, which may be out of date. The first keeps trying. */
 export async function takeOver(world: World): Promise<void> {
   // Only the first phone knows how far its clock had moved from an earlier patch's.
@@ -84,8 +78,8 @@ export async function takeOver(world: World): Promise<void> {
   const oldPhone = world.phone;
   world.addPhone();
   const app = await world.clearFaults();
-  const restoredRecords = world.uploadedRecords.map(unpairDevice);
-  await app.records.transact((transaction) => saveRestoredRecords(transaction, restoredRecords));
+  const page = { records: world.uploadedRecords, nextCursor: '', hasMore: false };
+  await restoreRecords({ listRecords: async () => page }, app.records);
   await pairPatch(world, app);
   world.tally.add('take-over by a second phone');
 

@@ -1,6 +1,5 @@
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { FakeClock } from '../../dev/fakes/FakeClock';
-import { FakePatch } from '../../dev/fakes/patch/FakePatch';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units/time';
 import { selectPatchTimeOffsetMin } from './selectors';
 import { FLAT_SEGMENTS, startActivePhone, startPhone } from './testing/patchHarness';
@@ -221,9 +220,7 @@ test('P2: nothing is delivered between an occlusion and the next patch', async (
   await phone.clock.advance(HOUR_MS);
   await phone.settle(phone.service.deactivate());
   await phone.clock.advance(HOUR_MS);
-  const nextPatch = new FakePatch(phone.clock, { serial: 'KP-0002' });
-  phone.adapters.bluetooth.addPeripheral(nextPatch);
-  await phone.pair(nextPatch);
+  await phone.pairNextPatch();
   await phone.startProgram();
 
   expect(await phone.sumBasalUnits(startMs + 14 * HOUR_MS, startMs + 16 * HOUR_MS)).toBe(0);

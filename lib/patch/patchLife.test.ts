@@ -1,4 +1,3 @@
-import { FakePatch } from '../../dev/fakes/patch/FakePatch';
 import { HOUR_MS, MINUTE_MS } from '../units/time';
 import { FLAT_SEGMENTS, startActivePhone, startPhone } from './testing/patchHarness';
 
@@ -126,9 +125,7 @@ describe('ending a patch', () => {
     phone.patch.dropNextAck(HOUR_MS);
     await phone.deliverBolus(4);
     await phone.service.removeUnreachable();
-    const nextPatch = new FakePatch(phone.clock, { serial: 'KP-0002' });
-    phone.adapters.bluetooth.addPeripheral(nextPatch);
-    await phone.pair(nextPatch);
+    await phone.pairNextPatch();
     await phone.startProgram();
     expect(await phone.deliverBolus(1)).toMatchObject({ outcome: 'stored' });
     expect(phone.getInsulinOnBoard()).toBe(5);
@@ -211,11 +208,19 @@ describe('a new phone', () => {
   it('ends the restored patch’s basal when it pairs another patch', async () => {
     const phone = await (await startActivePhone()).restoreOnNewPhone();
     const startMs = phone.clock.getTimeMs();
-    const nextPatch = new FakePatch(phone.clock, { serial: 'KP-0002' });
-    phone.adapters.bluetooth.addPeripheral(nextPatch);
-    await phone.pair(nextPatch);
+    await phone.pairNextPatch();
     await phone.startProgram();
     expect(await phone.sumBasalUnits(startMs, startMs + HOUR_MS)).toBeCloseTo(0.8, 6);
+  });
+
+  it('uploads the removal of the restored patch when it pairs another patch', async () => {
+    const phone = await (await startActivePhone()).restoreOnNewPhone();
+    const [restored] = await phone.records.listRecords('devices');
+    await phone.pairNextPatch();
+    expect(await phone.records.getRecord('devices', restored.id)).toMatchObject({
+      state: 'removed',
+      version: restored.version + 1,
+    });
   });
 
   it('takes control from the old phone, which can take it back with the code', async () => {

@@ -43,7 +43,13 @@ export async function closePatchRecords(
   const atMs = Math.max(Math.min(removedAtMs, getExpiresAtMs(device)), ...eventTimesMs);
   const at = toIsoTime(atMs);
 
-  await transaction.saveRecord('devices', { ...device, state: 'removed' });
+  // A restored patch is `removed` on this phone only. Clearing its levels uploads that state.
+  await transaction.saveRecord('devices', {
+    ...device,
+    state: 'removed',
+    reservoirU: null,
+    batteryPct: null,
+  });
   await markRunningBolusesUnconfirmed(transaction, device);
   for (const tempBasal of await listRunningTempBasals(transaction, device)) {
     const plannedEndMs = Date.parse(tempBasal.startedAt) + tempBasal.durationMin * MINUTE_MS;

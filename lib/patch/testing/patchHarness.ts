@@ -58,6 +58,12 @@ export async function startPhone(
       adapters.notifications.shownHistory.map((shown) => shown.notification.title),
     pair: (target = patch) => settle(service.pair(target.hwAddress, target.pairingCode)),
 
+    pairNextPatch() {
+      const nextPatch = new FakePatch(clock, { serial: 'KP-0002' });
+      bluetooth.addPeripheral(nextPatch);
+      return settle(service.pair(nextPatch.hwAddress, nextPatch.pairingCode));
+    },
+
     async startProgram(segments = FLAT_SEGMENTS, name = 'Weekday') {
       const { programId } = await service.saveProgram({ name, segments });
       return settle(service.activateProgram(programId));
