@@ -69,6 +69,7 @@ test('portal: a wearer’s pages', async ({ openPage }) => {
   await openPortal(page, wearer, '?days=30');
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(page.getByRole('table', { name: 'Comparison' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Glucose by day' })).toBeVisible();
   await savePdf(page, 'overview-print', 'A4');
   await capturePortal(page, 'overview', 'Change', wholePage);
   await page.getByRole('button', { name: 'Last 90 days' }).click();
@@ -130,7 +131,7 @@ test('portal: a guardian’s states', async ({ openPage }) => {
   await capturePortal(page, 'guardian-revoked', 'No longer shared');
 });
 
-test('portal: empty, loading, error and offline states', async ({ openPage }) => {
+test('portal: empty, stale, offline, error and loading states', async ({ openPage }) => {
   const wearer = await createUser('wearer');
   const page = await openPage();
   await page.clock.install();
@@ -140,8 +141,11 @@ test('portal: empty, loading, error and offline states', async ({ openPage }) =>
   await uploadRecords(wearer.api, [createReading(Date.now() - HOUR_MS, 118)]);
   await capturePortal(page, 'one-reading', 'of 1 reading', { isFullPage: true });
 
-  await page.route('**/records?*', (route) => route.abort());
   await page.clock.fastForward(20 * MINUTE_MS);
+  await capturePortal(page, 'stale', 'hasn’t synced since');
+
+  await page.route('**/records?*', (route) => route.abort());
+  await page.clock.fastForward(2 * MINUTE_MS);
   await capturePortal(page, 'offline', 'This is as of');
 
   await page.getByRole('button', { name: 'Last 7 days' }).click();

@@ -9,6 +9,9 @@ import { getDisplaySettings, type ReportInput } from './reportInput';
 import { PAGE_STYLES, REPORT_STYLES } from './reportStyles';
 import { renderSummaryPage } from './reportSummaryPage';
 
+/** A longer name is set smaller, so that it cannot push the summary onto a second page. */
+const LONG_NAME_LENGTH = 28;
+
 function describePeriod({ period, timeZone, days }: PeriodAnalysis): string {
   const datesText = formatDateRange(getPeriodDates(period, timeZone), 'fullDate');
   if (isLongerThanOneDay(period)) return `${datesText} (${formatCount(days.length, 'day')})`;
@@ -24,7 +27,7 @@ function renderReport(input: ReportInput): Markup {
   const analysis = analyzePeriod(records, period, timeZone);
   const periodText = describePeriod(analysis);
   const header = markup`<header>
-    <div><h1><bdi>${wearerName}</bdi></h1><p>${periodText}</p></div>
+    <div><h1 class="${wearerName.length > LONG_NAME_LENGTH && 'long'}"><bdi>${wearerName}</bdi></h1><p>${periodText}</p></div>
     <div class="source">
       <p><svg viewBox="20 12 60 76" aria-hidden="true">
         <path fill-rule="evenodd" d="${DROP_PATH + HEART_PATH}"/></svg>Kindose care report</p>
@@ -38,8 +41,8 @@ function renderReport(input: ReportInput): Markup {
   const runningHeader = markup`<p class="note"><bdi>${wearerName}</bdi> · ${periodText}</p>`;
   return markup`<div class="report">
     <div class="sheet">${header}${renderSummaryPage(analysis, input)}
-      <footer class="note">Glucose is from fingersticks and typed entries, so percentages count
-        readings, not time, and no A1c or GMI is estimated. LO counts as 20 and HI as 600 mg/dL.</footer>
+      <footer class="note">Percentages count fingerstick readings, not time.
+        LO counts as 20 mg/dL and HI as 600 mg/dL.</footer>
     </div>
     <div class="sheet">${runningHeader}${renderPatternPage(analysis, input)}</div>
     <div class="sheet">${runningHeader}${renderLogbookPages(input)}</div>

@@ -31,6 +31,7 @@ b { font-weight: 600; }
 
 header { display: flex; justify-content: space-between; gap: 24px; margin-bottom: 10px; }
 h1 { font-size: 22px; line-height: 26px; overflow-wrap: anywhere; }
+h1.long { font-size: 15px; line-height: 18px; }
 .source { flex: none; text-align: right; }
 .source p:first-child { color: ${colors.brand}; font-size: 14px; font-weight: 700; line-height: 26px; }
 .source svg { height: 18px; margin-right: 5px; vertical-align: -3px; fill: currentColor; }

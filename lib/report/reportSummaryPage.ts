@@ -51,7 +51,7 @@ function renderKeyFigures(analysis: PeriodAnalysis, { unit }: ReportInput): Mark
   const { insulin, basal, bolus, carbs, exercise } = figures.daily ?? figures.totals;
   const scope = figures.daily ? 'Daily' : 'Total';
   const readingsText = readingCount ? `of ${formatCount(readingCount, 'reading')}` : 'No readings';
-  const spanText = figures.glucoseSpan ? `Readings ${figures.glucoseSpan}` : 'No readings';
+  const spanText = figures.glucoseSpan ? `Min–max ${figures.glucoseSpan}` : 'No readings';
   const notes = [
     figures.dailyNote,
     figures.unconfirmedNote,

@@ -44,6 +44,8 @@ function createDotSeries(
       data: coordinates,
       large: isDense,
       largeThreshold: 0,
+      // The axes hold every reading, so the test per dot would only cost time.
+      clip: false,
       progressive: 0,
       symbolSize: isDense ? 2.5 : 7,
       cursor: 'default',

@@ -35,10 +35,11 @@ export function usePeriodData(range: DateRange) {
     refetchInterval: usePollIntervalMs(),
   });
 
+  const loadedAtMs = query.dataUpdatedAt;
   // The server's receipt time keeps a slow browser clock from hiding the newest records.
-  const loadedAtMs = Math.max(query.dataUpdatedAt, lastSyncAt ? Date.parse(lastSyncAt) : 0);
+  const nowMs = Math.max(loadedAtMs, lastSyncAt ? Date.parse(lastSyncAt) : 0);
   const startMs = wholeDays.start.getTime();
-  const endMs = Math.min(wholeDays.end.getTime(), loadedAtMs);
+  const endMs = Math.min(wholeDays.end.getTime(), nowMs);
   const records = query.data?.recordSet;
   const analysis = useMemo(() => {
     const period = { start: new Date(startMs), end: new Date(endMs) };

@@ -24,6 +24,7 @@ export function useReader() {
     account: profile.data?.account,
     guardianUnit: profile.data?.guardianUnit ?? null,
     wearers: wearers.data,
+    loadedAtMs: wearers.dataUpdatedAt,
     error: profile.error ?? wearers.error,
     refetch: () => Promise.all([profile.refetch(), wearers.refetch()]),
   };

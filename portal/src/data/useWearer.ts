@@ -7,6 +7,8 @@ export interface SelectedWearer extends WearerStatus {
   /** The wearer's thresholds and time zone, with the signed-in reader's unit. */
   settings: DisplaySettings;
   isOwnAccount: boolean;
+  /** When the server last reported this status. */
+  loadedAtMs: number;
 }
 
 export const WearerContext = createContext<SelectedWearer | null>(null);

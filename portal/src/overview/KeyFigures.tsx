@@ -20,7 +20,7 @@ function listTiles(figures: SummaryFigures): { label: string; figure: Figure; no
     {
       label: 'Average glucose',
       figure: average,
-      note: glucoseSpan ? `Readings ${glucoseSpan}` : 'No readings',
+      note: glucoseSpan ? `Min–max ${glucoseSpan}` : 'No readings',
     },
     {
       label: 'In range',

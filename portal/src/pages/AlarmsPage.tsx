@@ -23,7 +23,7 @@ const CATEGORIES: { label: string; types: Alarm['type'][] }[] = [
   { label: 'Low glucose', types: ['low_glucose'] },
   { label: 'High glucose', types: ['high_glucose'] },
   { label: 'Delivery', types: ['occlusion', 'patch_expired', 'delivery_failed', 'no_delivery'] },
-  { label: 'Reservoir, connection', types: ['low_reservoir', 'lost_connection'] },
+  { label: 'Other', types: ['low_reservoir', 'lost_connection'] },
 ];
 
 function formatDelay(alarm: Alarm, time: string): string {

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { formatFigure, formatSummaryFigures } from '../../../lib/stats/figures';
 import { getPreviousDates } from '../../../lib/stats/period';
 import { usePeriodData } from '../data/usePeriodData';
@@ -22,6 +24,8 @@ function Overview({ range, analysis }: RangeContentProps) {
   const { unit } = useWearer().settings;
   // This component mounts with the period's data, so the comparison never delays that data.
   const previous = usePeriodData(getPreviousDates(range));
+  // The charts by day are drawn after the first paint, which they would otherwise delay.
+  const areDayChartsShown = useDeferredValue(true, false);
   if (!analysis.summary.hasData) return <EmptyPeriod />;
 
   const figures = formatSummaryFigures(analysis, unit);
@@ -44,11 +48,11 @@ function Overview({ range, analysis }: RangeContentProps) {
       <FigureNotes figures={figures} />
       <TimeOfDayCard analysis={analysis} />
       <div className="card-row">
-        <InsulinByDayCard analysis={analysis} />
+        {areDayChartsShown ? <InsulinByDayCard analysis={analysis} /> : <div className="card" />}
         <RangeCard summary={analysis.summary} figures={figures} />
       </div>
       <div className="card-row">
-        <GlucoseByDayCard analysis={analysis} />
+        {areDayChartsShown ? <GlucoseByDayCard analysis={analysis} /> : <div className="card" />}
         <Card title="Period totals">
           <FieldList fields={totals} />
         </Card>

@@ -16,13 +16,14 @@ interface WearerProviderProps {
   wearer: WearerStatus;
   /** Null when the wearer is signed in. */
   guardianUnit: GlucoseUnit | null;
+  loadedAtMs: number;
 }
 
 interface WearerOutletProps {
   reader: ReturnType<typeof useReader>;
 }
 
-function WearerProvider({ wearer, guardianUnit }: WearerProviderProps) {
+function WearerProvider({ wearer, guardianUnit, loadedAtMs }: WearerProviderProps) {
   const wearerSettings = groupRecords(toTableRecords(wearer.records)).settings ?? DEFAULT_SETTINGS;
   const { lowAlert, highAlert, timeZone } = wearerSettings;
   const unit = guardianUnit ?? wearerSettings.unit;
@@ -32,14 +33,14 @@ function WearerProvider({ wearer, guardianUnit }: WearerProviderProps) {
     [unit, lowAlert, highAlert, timeZone],
   );
   return (
-    <WearerContext value={{ ...wearer, settings, isOwnAccount: guardianUnit === null }}>
+    <WearerContext value={{ ...wearer, settings, loadedAtMs, isOwnAccount: guardianUnit === null }}>
       <Outlet />
     </WearerContext>
   );
 }
 
 function WearerOutlet({ reader }: WearerOutletProps) {
-  const { account, guardianUnit, wearers, error, refetch } = reader;
+  const { account, guardianUnit, wearers, loadedAtMs, error, refetch } = reader;
   const { getParameter, buildSearch } = useViewParameters();
 
   if (!account || !wearers) {
@@ -73,7 +74,14 @@ function WearerOutlet({ reader }: WearerOutletProps) {
     );
   }
 
-  return <WearerProvider key={wearer.id} wearer={wearer} guardianUnit={guardianUnit} />;
+  return (
+    <WearerProvider
+      key={wearer.id}
+      wearer={wearer}
+      guardianUnit={guardianUnit}
+      loadedAtMs={loadedAtMs}
+    />
+  );
 }
 
 export function Shell() {

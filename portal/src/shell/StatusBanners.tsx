@@ -13,10 +13,10 @@ export function listOpenAlarms({ alerts }: WearerStatus): Alarm[] {
   return alerts.flatMap(({ isOpen, alarm }) => (isOpen && alarm ? [alarm] : []));
 }
 
-/** What is true now, whatever period the page shows. Times, not ages, keep the alerts from repeating. */
+/** Shows the present, whatever the period. It has no ticking age, which a screen reader would repeat. */
 export function StatusBanners() {
   const wearer = useWearer();
-  const { lastSyncAt, displayName, isOwnAccount, settings } = wearer;
+  const { lastSyncAt, displayName, isOwnAccount, settings, loadedAtMs } = wearer;
   const nowMs = useNowMs();
   const formatEventTime = (time: string) => formatRecentTime(time, nowMs, settings.timeZone);
 
@@ -31,7 +31,8 @@ export function StatusBanners() {
           </Banner>
         );
       })}
-      {lastSyncAt && isStale(lastSyncAt, nowMs) && (
+      {/* Judged at the last load, so that the portal's own outage is not blamed on the phone. */}
+      {lastSyncAt && isStale(lastSyncAt, loadedAtMs) && (
         <Banner tone="warning" icon={timeOutline}>
           {isOwnAccount ? 'Your' : `${displayName}’s`} phone hasn’t synced since{' '}
           {formatEventTime(lastSyncAt)}. Anything newer is missing here.

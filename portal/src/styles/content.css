@@ -12,7 +12,9 @@
   margin-bottom: var(--space-sm);
 }
 .card-placeholder {
-  padding: var(--space-xl) 0;
+  display: grid;
+  place-items: center;
+  min-height: 12rem;
   color: var(--secondary);
   text-align: center;
 }
@@ -192,6 +194,7 @@ tbody tr {
 }
 .empty-state p {
   max-width: 30rem;
+  text-wrap: balance;
   color: var(--secondary);
   overflow-wrap: anywhere;
 }
@@ -222,6 +225,9 @@ tbody tr {
 }
 .report-actions .controls {
   gap: var(--space-xs);
+}
+.report-actions .button {
+  flex: auto;
 }
 
 @media screen {

@@ -8,12 +8,11 @@
     background: none;
   }
   .shell {
-    display: block;
     min-height: 0;
   }
   .shell main {
     gap: var(--space-sm);
-    padding: 0;
+    padding: 0 1px;
   }
   .sidebar,
   .skip-link,
@@ -33,6 +32,10 @@
   .entry,
   tr {
     break-inside: avoid;
+  }
+  th,
+  td {
+    padding: var(--space-xs);
   }
   .list-header {
     break-after: avoid;

@@ -168,9 +168,12 @@
   margin-top: var(--space-xs);
 }
 
-@media (max-width: 860px) {
+@media print, (max-width: 860px) {
   .shell {
     display: block;
+  }
+  .shell::before {
+    content: none;
   }
   .shell main {
     gap: var(--space-sm);
