@@ -4,6 +4,8 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
+	"sync"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -11,6 +13,8 @@ import (
 
 	"kindose/server/api"
 )
+
+const decodeChunkSize = 64
 
 // Record is a valid record in canonical form.
 type Record struct {
@@ -52,24 +56,44 @@ func NewWriter(contract *openapi3.T) *Writer {
 
 // DecodeBatch validates each record alone, so a bad one does not affect the others.
 func (w *Writer) DecodeBatch(envelopes []api.RecordEnvelope) *Batch {
-	batch := &Batch{Results: make([]api.SyncResult, len(envelopes)), records: make([]Record, 0, len(envelopes))}
-	for index, envelope := range envelopes {
-		var input object
-		if err := json.Unmarshal(envelope.Payload, &input); err != nil {
-			batch.rejectRecord(index, errors.New("payload must be a JSON object with finite numbers"))
-			continue
-		}
-		id, _ := input["id"].(string)
-		batch.Results[index] = api.SyncResult{ID: id, Status: api.SyncResultStatusAccepted}
-		decoded, err := w.decodeRecord(envelope.Table, input)
-		if err != nil {
-			batch.rejectRecord(index, err)
-			continue
-		}
-		decoded.index = index
-		batch.records = append(batch.records, decoded)
+	batch := &Batch{Results: make([]api.SyncResult, len(envelopes))}
+	records := make([]Record, len(envelopes))
+	// In sequence, decoding a full batch takes about half as long as storing it.
+	var group sync.WaitGroup
+	for start := 0; start < len(envelopes); start += decodeChunkSize {
+		group.Go(func() {
+			for index := start; index < min(start+decodeChunkSize, len(envelopes)); index++ {
+				records[index] = w.decodeEnvelope(batch, index, envelopes[index])
+			}
+		})
 	}
+	group.Wait()
+	batch.records = slices.DeleteFunc(records, func(decoded Record) bool { return decoded.table == nil })
 	return batch
+}
+
+// decodeEnvelope sets the result at index, and returns the zero Record for a rejected one.
+func (w *Writer) decodeEnvelope(batch *Batch, index int, envelope api.RecordEnvelope) Record {
+	// The router's recovery does not reach this goroutine, and one record must not stop the process.
+	defer func() {
+		if cause := recover(); cause != nil {
+			batch.rejectRecord(index, fmt.Errorf("payload could not be validated: %v", cause))
+		}
+	}()
+	var input object
+	if err := json.Unmarshal(envelope.Payload, &input); err != nil {
+		batch.rejectRecord(index, errors.New("payload must be a JSON object with finite numbers"))
+		return Record{}
+	}
+	id, _ := input["id"].(string)
+	batch.Results[index] = api.SyncResult{ID: id, Status: api.SyncResultStatusAccepted}
+	decoded, err := w.decodeRecord(envelope.Table, input)
+	if err != nil {
+		batch.rejectRecord(index, err)
+		return Record{}
+	}
+	decoded.index = index
+	return decoded
 }
 
 func (w *Writer) decodeRecord(tableName string, input object) (Record, error) {

@@ -97,11 +97,11 @@ func readStoredRecords(tx *gorm.DB, tableName string, wearerID uuid.UUID, record
 		ids[index] = incoming.id
 	}
 	var rows []storedRecord
-	// LATERAL with LIMIT forces one key lookup per id. With `id = ANY(…)`, stale statistics make the
-	// planner scan all of the wearer's rows for each batch of a backlog.
+	// LATERAL, LIMIT and IS NOT DISTINCT FROM leave the planner only the primary key. Statistics are
+	// stale during a backlog, and an account_id index would scan all of the wearer's rows for each id.
 	err := tx.Raw(`
 		SELECT stored.* FROM unnest(CAST(? AS uuid[])) incoming (id), LATERAL (
-			SELECT id, version, payload FROM `+tableName+` WHERE id = incoming.id AND account_id = ? LIMIT 1
+			SELECT id, version, payload FROM `+tableName+` WHERE id = incoming.id AND account_id IS NOT DISTINCT FROM ? LIMIT 1
 		) stored`, database.NewArray(ids), wearerID).Scan(&rows).Error
 	stored := make(map[uuid.UUID]storedRecord, len(records))
 	for _, row := range rows {
