@@ -11,6 +11,7 @@ import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { useAccount } from '../hooks/useServices';
 import { Button } from '../ui/Button';
+import { CardHeader } from '../ui/Card';
 import { Quantity } from '../ui/Figures';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -47,7 +48,7 @@ export function DangerCard({ danger, unit }: DangerCardProps) {
       style={[styles.card, { backgroundColor: colors.alarm }]}
     >
       <View>
-        <View style={styles.header}>
+        <CardHeader>
           <View style={styles.title}>
             <Icon name="warning" color="onAlarm" />
             <Text role="heading" weight="bold" color="onAlarm" style={styles.shrinking}>
@@ -57,7 +58,7 @@ export function DangerCard({ danger, unit }: DangerCardProps) {
           <Text variant="caption" color="onAlarm">
             {formatAge(alarm.raisedAt, nowMs)}
           </Text>
-        </View>
+        </CardHeader>
         <View style={styles.value}>
           <View style={styles.shrinking}>
             <Quantity
@@ -121,13 +122,6 @@ function DangerNote({ icon, text }: { icon: IconName; text: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.card },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   value: {
     flexDirection: 'row',

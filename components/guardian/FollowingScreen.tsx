@@ -44,7 +44,6 @@ function FollowedWearers({ shares, onLeave }: FollowedWearersProps) {
             key={share.id}
             leading={<Avatar name={share.wearerName} />}
             title={share.wearerName}
-            detail="Shares with you"
             trailing={
               <Button
                 label="Leave"

@@ -32,7 +32,7 @@ export function RequestShareCard({ icon, title }: { icon: IconName; title: strin
       message="Ask the person who wears the patch to open More, then Sharing, and invite this email:"
     >
       <View style={[styles.email, { backgroundColor: colors.brandTint }]}>
-        <Text weight="bold" color="brand" align="center" selectable>
+        <Text weight="bold" color="brand" align="center" maxScale={1.3} selectable>
           {email}
         </Text>
       </View>

@@ -4,14 +4,13 @@ import type { Device } from '../../lib/api/types';
 import { hasPatchStopped, getExpiresAtMs } from '../../lib/patch/selectors';
 import { describeLastBolus, getInsulinStatus } from '../../lib/sharing/insulinStatus';
 import type { WearerSnapshot } from '../../lib/sharing/wearerSnapshot';
-import { spacing } from '../../lib/theme/metrics';
 import { formatRecentTime } from '../../lib/units/dateFormat';
 import { formatRateValue, formatReservoir } from '../../lib/units/insulin';
 import { formatNumber } from '../../lib/units/numbers';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { Badge } from '../ui/Badge';
-import { Card, Divider } from '../ui/Card';
+import { Card, CardHeader, Divider } from '../ui/Card';
 import { LabelledValue, Metric, MetricRow } from '../ui/Figures';
 import { Text } from '../ui/Text';
 
@@ -34,7 +33,7 @@ const STATE_TEXTS: Record<Device['state'], string> = {
 export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardProps) {
   const nowMs = useNowMs();
   const { name, patch, lastSyncAt } = wearer;
-  const { staleAsOfMs, onBoardU, rateUh, temp } = getInsulinStatus(wearer, nowMs);
+  const { staleAsOfMs, onBoardU, isOnBoardStale, rateUh, temp } = getInsulinStatus(wearer, nowMs);
   const lastBolus = describeLastBolus(wearer, nowMs);
   const isStale = staleAsOfMs !== null;
   const isStopped = patch !== null && patch.state !== 'active';
@@ -43,7 +42,7 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <CardHeader>
         <Text
           role="heading"
           weight="bold"
@@ -62,9 +61,14 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
         {!isStale && isServerReachable && lastSyncAt && (
           <Badge label="Live" tone="inRange" icon="radio-outline" />
         )}
-      </View>
+      </CardHeader>
       <MetricRow>
-        <Metric label="On board" value={formatNumber(onBoardU)} unit="U" color={color} />
+        <Metric
+          label="On board"
+          value={formatNumber(onBoardU)}
+          unit="U"
+          color={isOnBoardStale ? 'secondary' : 'text'}
+        />
         {patch && <Metric label="Basal" value={formatRateValue(rateUh)} unit="U/h" color={color} />}
         {patch && patch.reservoirU !== null && (
           <Metric
@@ -119,13 +123,6 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
   title: { flexShrink: 1 },
   details: { gap: 2 },
 });

@@ -22,6 +22,11 @@ export function Card({ hasError = false, style, ...props }: CardProps) {
   );
 }
 
+/** A card's first line: a title and its badge or time, which wraps when it does not fit. */
+export function CardHeader({ children }: { children: ReactNode }) {
+  return <View style={styles.header}>{children}</View>;
+}
+
 export function Divider() {
   return <View style={[styles.divider, { backgroundColor: useColors().divider }]} />;
 }
@@ -42,6 +47,13 @@ export function RowGroup({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm, borderRadius: radius.card },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   divider: { height: 1, alignSelf: 'stretch' },
   group: { paddingVertical: spacing.xs, gap: 0 },
 });

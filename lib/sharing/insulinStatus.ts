@@ -9,11 +9,15 @@ export interface InsulinStatus {
   /** The time that the figures describe, when it is over 15 minutes ago. */
   staleAsOfMs: number | null;
   onBoardU: number;
+  isOnBoardStale: boolean;
   rateUh: number;
   temp: { percent: number; endMs: number } | null;
 }
 
-/** After a silence the figures stay as last heard, since a dose may have been given meanwhile. */
+/**
+ * After a silence the figures stay as last heard, since a dose may have been given meanwhile.
+ * Every dose goes through the phone, so insulin on board stays current while only the patch is silent.
+ */
 export function getInsulinStatus(wearer: WearerSnapshot, nowMs: number): InsulinStatus {
   const { patch, records, settings } = wearer;
   const silentDevice = findSilentDevice(wearer, nowMs);
@@ -21,12 +25,13 @@ export function getInsulinStatus(wearer: WearerSnapshot, nowMs: number): Insulin
   const timeMs = staleAsOfMs ?? nowMs;
   const patchEvents = records.basalEvents.filter(({ deviceId }) => deviceId === patch?.id);
   const { rateUh, temp } = getBasalStatus(patch?.state === 'active' ? patchEvents : [], timeMs);
+  const phoneTimeMs = silentDevice?.kind === 'phone' ? Date.parse(silentDevice.lastHeardAt) : nowMs;
   const onBoardU = calculateInsulinOnBoard(
     records.boluses,
-    new Date(timeMs),
+    new Date(phoneTimeMs),
     settings.insulinActionHours,
   );
-  return { staleAsOfMs, onBoardU, rateUh, temp };
+  return { staleAsOfMs, onBoardU, isOnBoardStale: phoneTimeMs !== nowMs, rateUh, temp };
 }
 
 /** Returns the newest bolus or injection. `note` is empty for one that completed as requested. */
