@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { FakePatch } from '../../dev/fakes/patch/FakePatch';
+import { pairFakePatch } from '../../dev/testing/pairFakePatch';
 import { renderApp } from '../../dev/testing/renderApp';
 import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
 import { DEFAULT_SETTINGS } from '../../lib/units/defaultSettings';
@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS, toIsoTime } from '../../lib/units/time';
 import { TOUCH_DELAY_MS } from './AlarmLayout';
 
 let app;
-const getWearer = (testApp = app) => testApp.services.state.getState().wearer;
+const getWearer = () => app.services.state.getState().wearer;
 const getAlarm = () => within(screen.getByTestId('alarm-screen'));
 
 async function saveReading(valueMgdl, ageMs = 0) {
@@ -33,19 +33,6 @@ async function pressAlarmButton(name) {
   await app.advanceClock(TOUCH_DELAY_MS);
   fireEvent.press(getAlarm().getByRole('button', { name }));
   await app.advanceClock(0);
-}
-
-async function pairPatch(testApp) {
-  const fakePatch = new FakePatch(testApp.adapters.clock);
-  testApp.adapters.bluetooth.addPeripheral(fakePatch);
-  const { patch } = getWearer(testApp);
-  await patch.pair(fakePatch.hwAddress, fakePatch.pairingCode);
-  const { programId } = await patch.saveProgram({
-    name: 'Weekday',
-    segments: [{ startHour: 0, rateUh: 0.8 }],
-  });
-  await patch.activateProgram(programId);
-  await patch.checkStatus();
 }
 
 describe('a danger', () => {
@@ -148,7 +135,10 @@ describe('with a guardian', () => {
 
 describe('with a patch', () => {
   beforeEach(async () => {
-    app = await renderApp({ role: 'wearer', beforeRender: pairPatch });
+    app = await renderApp({
+      role: 'wearer',
+      beforeRender: ({ services }) => pairFakePatch(services),
+    });
   });
 
   it('cancels a running bolus and stays open', async () => {

@@ -27,10 +27,10 @@ async function pressControl(name, role = 'button') {
 }
 
 it.each([
-  [{ isSoundEnabled: false }, /Sound.*Fix$/, 'notifications'],
-  [{ canBypassDoNotDisturb: false }, /Do Not Disturb.*Fix$/, 'do_not_disturb'],
-  [{ canBypassDoNotDisturb: null }, /Do Not Disturb.*Open$/, 'do_not_disturb'],
-  [{ isBatteryUnrestricted: false }, /Battery limits.*Fix$/, 'battery'],
+  [{ isSoundEnabled: false }, 'Sound', 'notifications'],
+  [{ canBypassDoNotDisturb: false }, 'Do Not Disturb', 'do_not_disturb'],
+  [{ canBypassDoNotDisturb: null }, 'Do Not Disturb', 'do_not_disturb'],
+  [{ isBatteryUnrestricted: false }, 'Battery limits', 'battery'],
 ])('opens the setting for %j', async (capabilities, buttonName, expectedPage) => {
   await openAlertCheck('guardian', capabilities);
   await pressControl(buttonName);
@@ -41,7 +41,7 @@ it('opens the app’s settings when notifications are denied', async () => {
   await openAlertCheck('wearer', {}, ({ permissions }) =>
     permissions.setStatus('notifications', 'denied'),
   );
-  await pressControl(/Notifications.*Fix$/);
+  await pressControl('Notifications');
   expect(app.adapters.permissions.settingsOpenCount).toBe(1);
 });
 

@@ -76,7 +76,7 @@ export function DangerAlarm({ alarm, queuedAlarms }: DangerAlarmProps) {
       icon={isCrowded ? undefined : ICONS[alarm.type]}
       title={title}
       value={glucose ? formatReadingValue(glucose, unit) : undefined}
-      caption={`${glucose ? unitLabel : detail} · ${origin}`}
+      caption={glucose ? `${unitLabel} · ${origin}` : `${detail}\nAlarm raised ${origin}`}
       queueText={
         nextAlarm &&
         `${queuedAlarms.length + 1} alarms · Next: ${describeAlarm(nextAlarm, unit).title}`

@@ -1,6 +1,6 @@
+import { startTestAlarms } from '../../dev/testing/startTestAlarms';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toIsoTime } from '../units/time';
 import { resolveAlarms } from './alarmRecords';
-import { startTestAlarms } from './testing/startTestAlarms';
 
 const UNCONFIRMED = { type: 'delivery_failed', value: 'unconfirmed:4', severity: 'warning' };
 

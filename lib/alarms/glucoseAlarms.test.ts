@@ -1,7 +1,7 @@
+import { startTestAlarms } from '../../dev/testing/startTestAlarms';
 import { DEFAULT_SETTINGS } from '../units/defaultSettings';
 import { HOUR_MS, MINUTE_MS, toIsoTime } from '../units/time';
 import { evaluateGlucoseAlarm } from './glucoseAlarms';
-import { startTestAlarms } from './testing/startTestAlarms';
 
 describe('evaluateGlucoseAlarm', () => {
   it.each([

@@ -1,9 +1,9 @@
 import { FakeMeter } from '../../dev/fakes/meter/FakeMeter';
+import { startTestMeter } from '../../dev/testing/startTestMeter';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../units/time';
 import { MEASUREMENT } from './characteristics';
 import { startMeterService } from './meterService';
 import { BOND_TIMEOUT_MS } from './meterSession';
-import { startTestMeter } from './testing/startTestMeter';
 
 describe('pairing', () => {
   it('stores the meter and its memory', async () => {

@@ -1,8 +1,8 @@
+import { startTestMeter } from '../../dev/testing/startTestMeter';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../units/time';
 import { RECONNECT_DELAY_MS } from './meterConnection';
 import { startMeterService } from './meterService';
 import { CONTEXT_TIMEOUT_MS } from './meterSession';
-import { startTestMeter } from './testing/startTestMeter';
 
 let phone;
 

@@ -7,6 +7,7 @@ import {
   parseHexPacket,
   type MeterTest,
 } from './meterPackets';
+import { CLOCKS, CONTEXT, MEASUREMENT, RACP, RACP_CODES, SERIAL_NUMBER } from './meterProfile';
 
 export interface FakeMeterSettings {
   isInRange: boolean;
@@ -39,21 +40,6 @@ export interface FakeMeterSnapshot {
   nextSequenceNumber: number;
 }
 
-function createCharacteristic(service: string, characteristic: string): CharacteristicId {
-  const expand = (uuid: string) => `0000${uuid}-0000-1000-8000-00805f9b34fb`;
-  return { serviceUuid: expand(service), characteristicUuid: expand(characteristic) };
-}
-
-const MEASUREMENT = createCharacteristic('1808', '2a18');
-const CONTEXT = createCharacteristic('1808', '2a34');
-const RACP = createCharacteristic('1808', '2a52');
-const SERIAL_NUMBER = createCharacteristic('180a', '2a25');
-const CLOCKS = {
-  current_time: [createCharacteristic('1805', '2a2b')],
-  date_time: [createCharacteristic('1808', '2a08')],
-  none: [],
-};
-const RACP_CODES = { success: 1, opcodeNotSupported: 2, noRecords: 6, notCompleted: 8 };
 const IDLE_DISCONNECT_MS = 3000;
 
 const DEFAULT_SETTINGS: FakeMeterSettings = {

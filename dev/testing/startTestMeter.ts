@@ -1,7 +1,7 @@
-import { FakeMeter } from '../../../dev/fakes/meter/FakeMeter';
-import { startTestAlarms } from '../../alarms/testing/startTestAlarms';
-import { MINUTE_MS, SECOND_MS } from '../../units/time';
-import { startMeterService } from '../meterService';
+import { startMeterService } from '../../lib/meter/meterService';
+import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
+import { FakeMeter } from '../fakes/meter/FakeMeter';
+import { startTestAlarms } from './startTestAlarms';
 
 /** Starts the meter and alarm services beside an unpaired fake meter. */
 export async function startTestMeter(settings = {}) {

@@ -1,9 +1,9 @@
-import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
-import { openRecordStore } from '../../records/recordStore';
-import { toIsoTime } from '../../units/time';
-import { raiseAlarm } from '../alarmRecords';
-import { startAlarmService } from '../alarmService';
-import { saveGlucoseReading } from '../glucoseAlarms';
+import { raiseAlarm } from '../../lib/alarms/alarmRecords';
+import { startAlarmService } from '../../lib/alarms/alarmService';
+import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
+import { openRecordStore } from '../../lib/records/recordStore';
+import { toIsoTime } from '../../lib/units/time';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
 
 const ACCOUNT_ID = '3f0c1a52-6d0e-4b7a-8c55-0a9d2e7b1c44';
 
