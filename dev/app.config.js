@@ -15,5 +15,5 @@ module.exports = {
   platforms: [...config.platforms, 'web'],
   ios: { ...config.ios, bundleIdentifier: DEV_APP_ID },
   android: { ...config.android, package: DEV_APP_ID },
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: path.join(__dirname, '../assets/favicon.png') },
 };

@@ -17,22 +17,30 @@ function getTestDatabaseUrl(): string {
 }
 
 function listWebServers() {
-  const env = {
-    PORT: new URL(SERVER_URL).port,
-    DATABASE_URL: getTestDatabaseUrl(),
-    PORTAL_DIRECTORY: path.join(ROOT_DIRECTORY, 'portal/dist'),
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
+  const common = { cwd: ROOT_DIRECTORY, timeout: BUILD_TIMEOUT_MS };
+  const server = {
+    url: `${SERVER_URL}/ready`,
+    command: 'npx vite build portal && go -C server run ./dev',
+    env: {
+      PORT: new URL(SERVER_URL).port,
+      DATABASE_URL: getTestDatabaseUrl(),
+      PORTAL_DIRECTORY: path.join(ROOT_DIRECTORY, 'portal/dist'),
+    },
+  };
+  const app = {
+    url: APP_URL,
+    command: 'npx expo export dev --platform web && npx sirv dev/dist --single --quiet',
+    env: {
+      HOST: '127.0.0.1',
+      PORT: new URL(APP_URL).port,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   };
   return [
-    { url: `${SERVER_URL}/ready`, command: 'npx vite build portal && go -C server run ./dev' },
-    {
-      url: APP_URL,
-      command:
-        'npx expo export dev --platform web && ' +
-        `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${new URL(APP_URL).port}`,
-    },
-  ].map((server) => ({ ...server, env, cwd: ROOT_DIRECTORY, timeout: BUILD_TIMEOUT_MS }));
+    { ...common, ...server },
+    { ...common, ...app },
+  ];
 }
 
 /** What the end-to-end tests and the screenshots share. */
