@@ -8,7 +8,12 @@ import { createNotifications } from './notifications';
 import { mockPlatform } from './testing/mockPlatform';
 
 jest.mock('expo-battery');
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: {
+    CHANNEL_NOTIFICATION_SETTINGS: 'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+  },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
