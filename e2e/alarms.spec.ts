@@ -72,14 +72,16 @@ test('the alarm follows a guardian from "not sent yet" to their response', async
 });
 
 test('G3: a low after an acknowledged high is a new alarm and a new push', async ({
-  pairedWearer,
+  wearer,
   guardian,
 }) => {
-  const { page, simulator } = pairedWearer;
-  await linkGuardian(pairedWearer, guardian);
+  const { page, simulator } = wearer;
+  await linkGuardian(wearer, guardian);
+  await simulator.pairMeter();
   await simulator.takeReading(260);
   await page.getByRole('button', ACKNOWLEDGE).click();
-  await simulator.advanceClock(50 * 60_000);
+  await simulator.advanceClock(60_000);
+  await simulator.shiftPhoneClock(49 * 60_000);
 
   await simulator.takeReading(62);
 
