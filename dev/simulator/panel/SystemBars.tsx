@@ -1,4 +1,3 @@
-import { useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,33 +15,20 @@ export function SystemBars() {
   const colors = useColors();
   const nowMs = useNowMs();
   const isOnline = useAppState((state) => state.isOnline);
-  const color = useIsAlarmOpen() ? 'onAlarm' : 'text';
   if (insets.top === 0) return null;
 
   return (
     <View aria-hidden style={styles.overlay}>
       <View style={[styles.statusBar, { height: insets.top }]}>
-        <Text variant="caption" weight="semibold" color={color} maxScale={1} style={styles.time}>
+        <Text variant="caption" weight="semibold" maxScale={1} style={styles.time}>
           {formatTime(nowMs)}
         </Text>
-        <Icon name={isOnline ? 'wifi' : 'airplane'} color={color} size={17} />
-        <Icon name="battery-full" color={color} />
+        <Icon name={isOnline ? 'wifi' : 'airplane'} size={17} />
+        <Icon name="battery-full" />
       </View>
-      {insets.bottom > 0 && <View style={[styles.indicator, { backgroundColor: colors[color] }]} />}
+      {insets.bottom > 0 && <View style={[styles.indicator, { backgroundColor: colors.text }]} />}
     </View>
   );
-}
-
-function useIsAlarmOpen(): boolean {
-  const store = useAppState((state) => state.wearer?.alarms.state);
-  const subscribe = useCallback(
-    (listener: () => void) => store?.subscribe(listener) ?? (() => undefined),
-    [store],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const state = store?.getState();
-    return state !== undefined && (state.dangers.length > 0 || state.isTestAlarmOpen);
-  });
 }
 
 const styles = StyleSheet.create({
