@@ -4,7 +4,7 @@ import { saveGlucoseReading } from '../alarms/glucoseAlarms';
 import { readSettings } from '../records/settingsQueries';
 import { createCarbEntry, createReading, saveCarbEntries } from '../sync/testing/records';
 import { MINUTE_MS } from '../units/time';
-import { createTestWorld } from './testing/createTestWorld';
+import { createTestWorld } from '../../dev/testing/createTestWorld';
 
 let world;
 

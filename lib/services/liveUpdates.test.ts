@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { createCarbEntry } from '../sync/testing/records';
 import { POLL_INTERVAL_MS } from './liveUpdates';
-import { createTestWorld } from './testing/createTestWorld';
+import { createTestWorld } from '../../dev/testing/createTestWorld';
 
 let world;
 let phone;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../units/time';
 import { RENEWAL_INTERVAL_MS } from './loginUpkeep';
-import { createTestWorld } from './testing/createTestWorld';
+import { createTestWorld } from '../../dev/testing/createTestWorld';
 
 let world;
 let phone;

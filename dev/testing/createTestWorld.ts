@@ -1,7 +1,7 @@
-import { FAKE_PASSWORD, FakeApi } from '../../../dev/fakes/api/FakeApi';
-import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
-import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { createAppServices } from '../createAppServices';
+import { FAKE_PASSWORD, FakeApi } from '../fakes/api/FakeApi';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { FakeClock } from '../fakes/FakeClock';
+import { createAppServices } from '../../lib/services/createAppServices';
 
 /** Returns an in-memory server with two wearers and a guardian, and a way to start phones on it. */
 export function createTestWorld() {
