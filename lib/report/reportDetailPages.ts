@@ -49,7 +49,7 @@ export function renderLogbookPages({ records, period, unit }: ReportInput): Mark
   const noteText =
     entries.length > MAX_LOGBOOK_ENTRIES
       ? `The latest ${MAX_LOGBOOK_ENTRIES} of ${entries.length} entries; the CSV export has all`
-      : 'Lows and danger alarms are in bold';
+      : 'Lows and danger alarms are shaded';
   return markup`<h2>Logbook <small>${noteText}</small></h2>
     ${days.length === 0 ? markup`<p>No entries in this period.</p>` : markup`<div class="logbook">${days}</div>`}`;
 }

@@ -95,5 +95,6 @@ circle.high { fill: ${colors.card}; stroke: ${colors.warning}; }
 }
 .logbook li { display: flex; gap: 8px; break-inside: avoid; overflow-wrap: anywhere; }
 .logbook time { flex: none; width: 54px; color: ${colors.secondary}; text-align: right; }
-.logbook .danger span:first-child { color: ${colors.danger}; font-weight: 700; }
+.logbook .danger { background: ${colors.dangerTint}; }
+.logbook .danger span:first-child { font-weight: 700; }
 `;

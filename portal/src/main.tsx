@@ -4,6 +4,7 @@ import './styles/base.css';
 import './styles/controls.css';
 import './styles/shell.css';
 import './styles/content.css';
+import './styles/tables.css';
 import './styles/logbook.css';
 import './styles/print.css';
 

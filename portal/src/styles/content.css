@@ -123,39 +123,6 @@
   overflow-wrap: anywhere;
 }
 
-.table-scroller {
-  overflow-x: auto;
-}
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-size: 0.9375rem;
-}
-th,
-td {
-  padding: var(--space-sm);
-  font-weight: 400;
-  text-align: left;
-  white-space: nowrap;
-}
-tr > :first-child {
-  padding-left: 0;
-}
-tr > :last-child {
-  padding-right: 0;
-}
-thead th {
-  padding-block: var(--space-xs);
-  color: var(--secondary);
-  font-size: var(--font-caption);
-}
-tbody tr {
-  border-top: 1px solid var(--divider);
-}
-.numbers tr > :not(:first-child) {
-  font-variant-numeric: tabular-nums;
-  text-align: right;
-}
 .badge {
   padding: 4px var(--space-sm);
   border-radius: var(--radius-pill);
@@ -242,35 +209,6 @@ tbody tr {
   }
   .key-figures {
     grid-template-columns: repeat(2, minmax(0, 1fr));
-  }
-}
-@media screen and (max-width: 640px) {
-  table.text thead {
-    display: none;
-  }
-  table.text tr {
-    display: grid;
-    gap: var(--space-xs);
-    padding-block: var(--space-sm);
-  }
-  table.text tr > * {
-    padding: 0;
-    white-space: normal;
-  }
-  table.text th {
-    font-weight: 600;
-  }
-  table.text td {
-    display: flex;
-    align-items: baseline;
-    justify-content: space-between;
-    gap: var(--space-sm);
-    text-align: right;
-  }
-  table.text td::before {
-    content: attr(data-label);
-    color: var(--secondary);
-    text-align: left;
   }
 }
 @media (max-width: 420px) {
