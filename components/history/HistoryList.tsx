@@ -4,8 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { readHistoryPage } from '../../lib/records/historyPages';
 import { LOGBOOK_FILTERS, type LogbookFilter } from '../../lib/report/logbook';
+import { getDayStartMs } from '../../lib/stats/calendar';
 import { formatDateRange, getSelectionDates, type PeriodSelection } from '../../lib/stats/period';
 import { spacing } from '../../lib/theme/metrics';
+import { formatRelativeDay } from '../../lib/units/dateFormat';
 import { MINUTE_MS } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { useServices } from '../hooks/useServices';
@@ -91,9 +93,9 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
       renderItem={({ item }) => (
         <HistoryDayCard
           day={item}
+          title={formatRelativeDay(getDayStartMs(item.date, timeZone), nowMs, timeZone)}
           settings={settings}
           uploadProblems={uploadProblems}
-          nowMs={nowMs}
         />
       )}
       initialNumToRender={2}

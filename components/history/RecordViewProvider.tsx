@@ -1,12 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   createApiRecordSource,
   createLocalRecordSource,
   type RecordSource,
 } from '../../lib/records/recordSource';
-import { readSettings } from '../../lib/records/settingsQueries';
 import type { DisplaySettings } from '../../lib/report/recordDescription';
 import { getDisplaySettings } from '../../lib/report/reportInput';
 import { toWearerSnapshot } from '../../lib/sharing/wearerSnapshot';
@@ -44,23 +44,16 @@ export function describeReadFailure({ isOwner }: Pick<RecordView, 'isOwner'>): s
     : 'Check your internet connection.';
 }
 
-function WearerView({ children, ...screenProps }: RecordViewProviderProps) {
+function WearerView({ children }: RecordViewProviderProps) {
   const { displayName } = useAccount();
-  const { records } = useWearer();
-  const query = useQuery({
-    queryKey: ['records', 'settings'],
-    queryFn: () => readSettings(records),
-  });
-
-  if (query.data) {
-    const source = createLocalRecordSource(records);
-    return children({ source, wearerName: displayName, settings: query.data, isOwner: true });
-  }
-  return (
-    <Screen {...screenProps}>
-      <PendingState query={query} isOwner />
-    </Screen>
+  const { records, patch } = useWearer();
+  // The patch service keeps the settings in memory, which saves a read before the records' own.
+  const settings = useStore(
+    patch.state,
+    useShallow((state) => state.settings),
   );
+  const source = createLocalRecordSource(records);
+  return children({ source, wearerName: displayName, settings, isOwner: true });
 }
 
 function GuardianView({ children, ...screenProps }: RecordViewProviderProps) {
@@ -76,22 +69,16 @@ function GuardianView({ children, ...screenProps }: RecordViewProviderProps) {
     });
   }
   return (
-    <Screen {...screenProps}>
-      {wearers ? <NoShareCard /> : <PendingState query={query} isOwner={false} />}
-    </Screen>
+    <Screen {...screenProps}>{wearers ? <NoShareCard /> : <PendingState query={query} />}</Screen>
   );
 }
 
-function PendingState(props: {
-  query: { isError: boolean; refetch(): unknown };
-  isOwner: boolean;
-}) {
-  const { query } = props;
+function PendingState({ query }: { query: { isError: boolean; refetch(): unknown } }) {
   if (!query.isError) return <LoadingState />;
   return (
     <ErrorState
       title="Couldn’t load the records"
-      message={describeReadFailure(props)}
+      message={describeReadFailure({ isOwner: false })}
       onRetry={() => void query.refetch()}
     />
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { isLongerThanOneDay } from '../../lib/stats/period';
 import { radius } from '../../lib/theme/metrics';
@@ -7,6 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { dropOverlapping } from './chartScales';
+import { buildDotsPath } from './markPaths';
 import { PlotFrame } from './PlotFrame';
 import { getDayBarWidth, getDayCenterMs, isDailyChart, type PlotProps } from './plotProps';
 
@@ -79,16 +80,17 @@ function MarkerRow({ kind, markers, width, maxRadius }: MarkerRowProps) {
       </View>
       {maxRadius ? (
         <Svg width={width} height={ROW_HEIGHT}>
-          {markers.map(({ x, amount }, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={ROW_HEIGHT / 2}
-              r={maxRadius * Math.sqrt(amount / maxAmount)}
-              fill={colors[kind]}
-              fillOpacity={0.8}
-            />
-          ))}
+          <Path
+            d={buildDotsPath(
+              markers.map(({ x, amount }) => ({
+                x,
+                y: ROW_HEIGHT / 2,
+                radius: maxRadius * Math.sqrt(amount / maxAmount),
+              })),
+            )}
+            fill={colors[kind]}
+            fillOpacity={0.8}
+          />
         </Svg>
       ) : (
         mergeMarkers(

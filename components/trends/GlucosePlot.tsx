@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import { buildGlucoseLine, getGlucoseAxisBounds } from '../../lib/stats/glucoseLine';
 import { GLUCOSE_LEVEL_MARKS } from '../../lib/theme/colors';
@@ -12,6 +12,7 @@ import {
 } from '../../lib/units/glucose';
 import { useColors } from '../ui/useColors';
 import { createScale } from './chartScales';
+import { buildBarsPath, buildDotsPath } from './markPaths';
 import { PlotFrame, PlotHeading } from './PlotFrame';
 import { PlotLine } from './PlotMarks';
 import { getDayBarWidth, getDayCenterMs, isDailyChart, type PlotProps } from './plotProps';
@@ -19,14 +20,15 @@ import { getDayBarWidth, getDayCenterMs, isDailyChart, type PlotProps } from './
 const HEIGHT = 140;
 const INSET = 8;
 const MAX_LARGE_DOT_COUNT = 24;
+const LARGE_DOT_RADIUS = 4;
+const HALO_RADIUS = 6;
+const BAR_RADIUS = 4;
 
 export function GlucosePlot(props: PlotProps) {
   const { analysis, settings, width, getX } = props;
   const colors = useColors();
   const { minMgdl, maxMgdl } = getGlucoseAxisBounds(analysis.summary);
   const getY = createScale([minMgdl, maxMgdl], [HEIGHT - INSET, INSET]);
-  const getColor = (valueMgdl: number) =>
-    colors[GLUCOSE_LEVEL_MARKS[classifyGlucose(valueMgdl, settings)]];
   const isDaily = isDailyChart(analysis);
   const barWidth = getDayBarWidth(props);
 
@@ -44,6 +46,19 @@ export function GlucosePlot(props: PlotProps) {
   const isSparse = dots.length <= MAX_LARGE_DOT_COUNT;
   const denseDotRadius = isDaily ? Math.min(3, barWidth / 2 + 0.75) : 3;
   const unitLabel = GLUCOSE_UNIT_LABELS[settings.unit];
+
+  function buildRangesPath(hasLow: boolean) {
+    const bars = days
+      .filter(({ lowMgdl }) => (classifyGlucose(lowMgdl, settings) === 'low') === hasLow)
+      .map(({ x, lowMgdl, highMgdl }) => ({ x, top: getY(highMgdl), bottom: getY(lowMgdl) }));
+    return buildBarsPath(bars, barWidth, BAR_RADIUS);
+  }
+
+  function buildLevelPath(level: string) {
+    const radius = isSparse ? LARGE_DOT_RADIUS : denseDotRadius;
+    const levelDots = dots.filter((dot) => classifyGlucose(dot.valueMgdl, settings) === level);
+    return buildDotsPath(levelDots.map((dot) => ({ ...dot, radius })));
+  }
 
   return (
     <>
@@ -64,31 +79,19 @@ export function GlucosePlot(props: PlotProps) {
             rx={6}
             fill={colors.inRangeTint}
           />
-          {days.map(({ x, lowMgdl, highMgdl }) => (
-            <Rect
-              key={x}
-              x={x - barWidth / 2}
-              y={getY(highMgdl)}
-              width={barWidth}
-              height={getY(lowMgdl) - getY(highMgdl)}
-              rx={Math.min(barWidth / 2, 4)}
-              fill={classifyGlucose(lowMgdl, settings) === 'low' ? colors.danger : colors.outline}
-              fillOpacity={0.45}
-            />
-          ))}
+          <Path d={buildRangesPath(false)} fill={colors.outline} fillOpacity={0.45} />
+          <Path d={buildRangesPath(true)} fill={colors.danger} fillOpacity={0.45} />
         </Svg>
         <PlotLine runs={runs} width={width} height={HEIGHT} color={colors.outline} />
         <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-          {dots.map(({ x, y, valueMgdl }, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={isSparse ? 5 : denseDotRadius}
-              fill={getColor(valueMgdl)}
-              stroke={colors.card}
-              strokeWidth={isSparse ? 2 : 0}
+          {isSparse && (
+            <Path
+              d={buildDotsPath(dots.map((dot) => ({ ...dot, radius: HALO_RADIUS })))}
+              fill={colors.card}
             />
+          )}
+          {Object.entries(GLUCOSE_LEVEL_MARKS).map(([level, colorName]) => (
+            <Path key={level} d={buildLevelPath(level)} fill={colors[colorName]} />
           ))}
         </Svg>
       </PlotFrame>

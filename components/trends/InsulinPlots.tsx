@@ -1,7 +1,10 @@
+import Svg, { Path } from 'react-native-svg';
+
 import { isLongerThanOneDay } from '../../lib/stats/period';
 import { formatNumber } from '../../lib/units/numbers';
 import { useColors } from '../ui/useColors';
 import { createScale, dropOverlapping } from './chartScales';
+import { buildBarsPath } from './markPaths';
 import { PlotFrame, PlotHeading, PlotLabel } from './PlotFrame';
 import { PlotBars, PlotLine } from './PlotMarks';
 import { getDayBarWidth, getDayCenterMs, type PlotProps } from './plotProps';
@@ -80,9 +83,16 @@ export function InsulinDailyPlot(props: PlotProps) {
   const days = analysis.days.filter((day) => day.insulinU > 0);
   const maxU = Math.ceil(Math.max(1, ...days.map((day) => day.insulinU)) / 10) * 10;
   const getY = createScale([0, maxU], [DAILY_HEIGHT, 10]);
-  const barProps = { width, height: DAILY_HEIGHT, barWidth: getDayBarWidth(props) };
-  const toBars = (field: 'insulinU' | 'basalU') =>
-    days.map((day) => ({ x: getX(getDayCenterMs(day)), y: getY(day[field]) }));
+  const barWidth = getDayBarWidth(props);
+
+  function buildTotalsPath(field: 'insulinU' | 'basalU') {
+    const bars = days.map((day) => ({
+      x: getX(getDayCenterMs(day)),
+      top: getY(day[field]),
+      bottom: DAILY_HEIGHT,
+    }));
+    return buildBarsPath(bars, barWidth, Math.min(barWidth / 3, 3));
+  }
 
   return (
     <>
@@ -94,8 +104,10 @@ export function InsulinDailyPlot(props: PlotProps) {
           label: formatNumber(units),
         }))}
       >
-        <PlotBars {...barProps} bars={toBars('insulinU')} color={colors.insulin} />
-        <PlotBars {...barProps} bars={toBars('basalU')} color={colors.basalMark} />
+        <Svg width={width} height={DAILY_HEIGHT}>
+          <Path d={buildTotalsPath('insulinU')} fill={colors.insulin} />
+          <Path d={buildTotalsPath('basalU')} fill={colors.basalMark} />
+        </Svg>
       </PlotFrame>
     </>
   );

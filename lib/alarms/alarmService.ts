@@ -7,7 +7,7 @@ import { readSettings } from '../records/settingsQueries';
 import type { RecordReader, RecordStore } from '../records/types';
 import { SECOND_MS } from '../units/time';
 import { createTestNotification, getRecheckTimeMs, TEST_ALARM_ID } from './alarmNotifications';
-import { createAlarmOutput, type AlarmAdapters, type AlarmSnapshot } from './alarmOutput';
+import { createAlarmOutput, type AlarmAdapters } from './alarmOutput';
 import { dequeueAlarm, listOpenAlarms, saveAcknowledgement } from './alarmRecords';
 import type { AlarmService, AlarmState } from './types';
 
@@ -22,16 +22,6 @@ async function readRecheckTimeMs(reader: RecordReader): Promise<number | null> {
     limit: 1,
   });
   return lowAlarm ? getRecheckTimeMs(lowAlarm) : null;
-}
-
-async function readSnapshot(reader: RecordReader): Promise<AlarmSnapshot> {
-  const alarms = await listOpenAlarms(reader);
-  return {
-    dangers: alarms.filter((alarm) => alarm.severity === 'danger'),
-    warnings: alarms.filter((alarm) => alarm.severity === 'warning'),
-    unit: (await readSettings(reader)).unit,
-    recheckAtMs: await readRecheckTimeMs(reader),
-  };
 }
 
 export async function startAlarmService({
@@ -60,12 +50,16 @@ export async function startAlarmService({
 
   function refreshAlarms(): Promise<void> {
     return enqueue(async () => {
-      const snapshot = await readSnapshot(records);
-      const { dangers, warnings } = state.getState();
-      if (!isDeepEqual(dangers, snapshot.dangers)) state.setState({ dangers: snapshot.dangers });
-      if (!isDeepEqual(warnings, snapshot.warnings))
-        state.setState({ warnings: snapshot.warnings });
-      output.updateNotifications(snapshot);
+      // Read first and in one turn, so that the screen does not wait behind the commit's other reads.
+      const alarms = await records.read(listOpenAlarms);
+      const dangers = alarms.filter((alarm) => alarm.severity === 'danger');
+      const warnings = alarms.filter((alarm) => alarm.severity === 'warning');
+      if (!isDeepEqual(state.getState().dangers, dangers)) state.setState({ dangers });
+      if (!isDeepEqual(state.getState().warnings, warnings)) state.setState({ warnings });
+
+      const { unit } = await readSettings(records);
+      const recheckAtMs = await readRecheckTimeMs(records);
+      output.updateNotifications({ dangers, warnings, unit, recheckAtMs });
     });
   }
 

@@ -5,7 +5,8 @@ import { summarizePeriod } from '../stats/summary';
 import type { RecordSource } from './recordSource';
 
 const MIN_PAGE_ENTRY_COUNT = 25;
-const FIRST_WINDOW_DAY_COUNT = 2;
+/** Today and two whole days usually fill a page with one read. */
+const FIRST_WINDOW_DAY_COUNT = 3;
 
 export interface HistoryDay {
   date: CalendarDate;

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/client';
 import { fetchAllRecords } from '../api/fetchAllRecords';
 import { groupRecords, type RecordSet } from '../api/recordSet';
-import type { TableRecord } from '../api/types';
+import type { RecordTable, TableRecord } from '../api/types';
 import { PATCH_LIFETIME_MS } from '../dosing/limits';
 import type { LogbookRecord, LogbookTable } from '../report/logbook';
 import type { Period } from '../stats/period';
@@ -28,28 +28,30 @@ export interface RecordSource {
   readUploadProblems(): Promise<Record<string, UploadProblem>>;
 }
 
+/** ?1 and ?2 bound the period, and ?3 is the earliest activation of a patch that overlaps it. */
+const PERIOD_RECORDS_SQL = `
+  SELECT table_name AS "table", payload AS json FROM records
+  WHERE is_deleted = 0 AND rowid IN (
+    SELECT rowid FROM records WHERE time_ms >= ?1 AND time_ms < ?2
+    UNION ALL SELECT rowid FROM records WHERE table_name IN ('settings', 'basal_programs')
+    UNION ALL SELECT rowid FROM records
+      WHERE table_name IN ('devices', 'basal_events') AND time_ms >= ?3 AND time_ms < ?1
+    UNION ALL SELECT (
+      SELECT rowid FROM records WHERE table_name = 'basal_events' AND is_deleted = 0 AND time_ms < ?3
+      ORDER BY time_ms DESC, rowid DESC LIMIT 1
+    )
+  ) ORDER BY rowid`;
+
+/** One statement, so that no commit falls between two tables and an alarm waits for one read only. */
 async function readLocalPeriod(reader: RecordReader, { start, end }: Period): Promise<RecordSet> {
-  const bounds = { startMs: start.getTime(), endMs: end.getTime() };
-  // A patch that overlaps the period was activated at most one lifetime before it.
-  const patchBounds = { ...bounds, startMs: bounds.startMs - PATCH_LIFETIME_MS };
-  const earlierBasalEvents = await reader.listRecords('basal_events', {
-    endMs: patchBounds.startMs,
-    isNewestFirst: true,
-    limit: 1,
-  });
-  const recentBasalEvents = await reader.listRecords('basal_events', patchBounds);
-  return {
-    settings: (await reader.listRecords('settings', { limit: 1 }))[0] ?? null,
-    devices: await reader.listRecords('devices', patchBounds),
-    glucoseReadings: await reader.listRecords('glucose_readings', bounds),
-    boluses: await reader.listRecords('boluses', bounds),
-    basalPrograms: await reader.listRecords('basal_programs'),
-    tempBasals: await reader.listRecords('temp_basals', bounds),
-    basalEvents: [...earlierBasalEvents, ...recentBasalEvents],
-    carbEntries: await reader.listRecords('carb_entries', bounds),
-    exerciseEntries: await reader.listRecords('exercise_entries', bounds),
-    alarms: await reader.listRecords('alarms', bounds),
-  };
+  const rows = await reader.queryRows<{ table: RecordTable; json: string }>(PERIOD_RECORDS_SQL, [
+    start.getTime(),
+    end.getTime(),
+    start.getTime() - PATCH_LIFETIME_MS,
+  ]);
+  return groupRecords(
+    rows.map(({ table, json }) => ({ table, payload: JSON.parse(json) }) as TableRecord),
+  );
 }
 
 export function createLocalRecordSource(reader: RecordReader): RecordSource {

@@ -98,3 +98,13 @@ describe('migrateDatabase', () => {
     await expect(migrateDatabase(database, [])).rejects.toThrow('version 1 exceeds supported 0');
   });
 });
+
+test('commits nothing between the reads of one read task', async () => {
+  const store = await openStore();
+  const counts = store.read(async (reader) => [
+    (await reader.listRecords('carb_entries')).length,
+    (await reader.listRecords('carb_entries')).length,
+  ]);
+  await saveCarbs(store, CARBS);
+  expect(await counts).toEqual([0, 0]);
+});

@@ -6,7 +6,13 @@ import { createSerialQueue } from '../platform/serialQueue';
 import type { Databases, SqlDatabase } from '../platform/types';
 import { migrateDatabase, runInTransaction } from './migrations';
 import { createRecordReader } from './recordReader';
-import type { RecordCommit, RecordDraft, RecordStore, RecordTransaction } from './types';
+import type {
+  RecordCommit,
+  RecordDraft,
+  RecordReader,
+  RecordStore,
+  RecordTransaction,
+} from './types';
 
 const UPSERT_RECORD_SQL = `
   INSERT INTO records (table_name, id, time_ms, version, is_deleted, payload, sync_status)
@@ -20,10 +26,7 @@ export function getDatabaseName(accountId: string): string {
   return `kindose-${accountId}.db`;
 }
 
-function createTransaction(database: SqlDatabase, accountId: string) {
-  const reader = createRecordReader(accountId, (sql, parameters) =>
-    database.queryRows(sql, parameters),
-  );
+function createTransaction(database: SqlDatabase, reader: RecordReader) {
   const commit = { savedRecords: [] as TableRecord[], changedTables: new Set<RecordTable>() };
 
   const transaction: RecordTransaction = {
@@ -63,6 +66,9 @@ export async function openRecordStore(
   const database = await databases.open(getDatabaseName(accountId));
   await migrateDatabase(database);
   const enqueue = createSerialQueue();
+  const directReader = createRecordReader(accountId, (sql, parameters) =>
+    database.queryRows(sql, parameters),
+  );
   const listeners = new Set<(commit: RecordCommit) => void>();
 
   return {
@@ -70,8 +76,10 @@ export async function openRecordStore(
       enqueue(() => database.queryRows(sql, parameters)),
     ),
 
+    read: (task) => enqueue(() => task(directReader)),
+
     async transact(task) {
-      const { transaction, commit } = createTransaction(database, accountId);
+      const { transaction, commit } = createTransaction(database, directReader);
       const result = await enqueue(() => runInTransaction(database, () => task(transaction)));
       if (commit.changedTables.size > 0) listeners.forEach((listener) => listener(commit));
       return result;

@@ -63,6 +63,8 @@ export interface RecordCommit {
  * transaction that it is given: awaiting the store there deadlocks.
  */
 export interface RecordStore extends RecordReader {
+  /** Runs several reads with no other access between them. `task` must use the given reader. */
+  read<Result>(task: (reader: RecordReader) => Promise<Result>): Promise<Result>;
   /** Commits when `task` resolves and rolls back when it rejects. */
   transact<Result>(task: (transaction: RecordTransaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit that changed a table. */
