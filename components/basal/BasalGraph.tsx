@@ -9,6 +9,7 @@ import { formatRate } from '../../lib/units/insulin';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { formatSegmentHours, getSegmentEndHour } from './basalText';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface BasalStepsProps {
   segments: readonly BasalSegment[];
@@ -90,6 +91,7 @@ export function BasalSteps(props: BasalStepsProps) {
 export function BasalGraph({ onSelect, ...props }: BasalGraphProps) {
   const { segments } = props;
   const colors = useColors();
+  const labelIntervalHours = useIsNarrowWindow() ? 12 : 6;
   const summary = segments
     .map(({ rateUh }, index) => `${formatSegmentHours(segments, index)}: ${formatRate(rateUh)}`)
     .join(', ');
@@ -124,7 +126,7 @@ export function BasalGraph({ onSelect, ...props }: BasalGraphProps) {
               align={align}
               style={styles.hour}
             >
-              {formatHourOfDay(hour)}
+              {hour % labelIntervalHours === 0 ? formatHourOfDay(hour) : null}
             </Text>
           </View>
         ))}

@@ -9,10 +9,12 @@ import { Screen } from '../ui/Screen';
 import { BasalStatus } from './BasalStatus';
 import { ProgramList } from './ProgramList';
 import { ResumeDialog, SuspendDialog } from './SuspendDialogs';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function BasalScreen() {
   const state = usePatchState();
   const { temp } = selectBasalStatus(state, useNowMs());
+  const isNarrow = useIsNarrowWindow();
   const [dialog, setDialog] = useState<'suspend' | 'resume' | null>(null);
   const closeDialog = () => setDialog(null);
   const isSuspending = state.pendingStops.suspend;
@@ -26,7 +28,7 @@ export function BasalScreen() {
       {isActive && !isSuspending && (
         <Button
           label={temp ? 'Change temporary basal' : 'Set temporary basal'}
-          icon="timer-outline"
+          icon={isNarrow ? undefined : 'timer-outline'}
           variant="secondary"
           onPress={() => router.navigate('/basal/temporary')}
         />

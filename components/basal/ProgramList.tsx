@@ -83,12 +83,6 @@ export function ProgramList() {
 
 function OpenProgram({ program, onOpenDialog }: OpenProgramProps) {
   const { id, name, active } = program;
-  const isRunning = usePatchState().patch?.state === 'active';
-  const badge = isRunning ? (
-    <Badge label="Active" tone="inRange" icon="checkmark-circle" />
-  ) : (
-    <Badge label="Not running" tone="exercise" icon="pause" />
-  );
   const createAction = (label: string) => ({
     label,
     accessibilityLabel: `${label} ${name}`,
@@ -97,7 +91,7 @@ function OpenProgram({ program, onOpenDialog }: OpenProgramProps) {
   });
 
   return (
-    <ProgramCard program={program} badge={active && badge}>
+    <ProgramCard program={program} badge={active && <ActiveProgramBadge />}>
       <View style={styles.actions}>
         <Button
           {...createAction('Edit')}
@@ -122,6 +116,15 @@ function OpenProgram({ program, onOpenDialog }: OpenProgramProps) {
       </View>
     </ProgramCard>
   );
+}
+
+function ActiveProgramBadge() {
+  const { patch, pendingCommand } = usePatchState();
+  if (pendingCommand?.status === 'unconfirmed' && pendingCommand.type !== 'bolus') {
+    return <Badge label="Checking" tone="warning" icon="help-circle" />;
+  }
+  if (patch?.state !== 'active') return <Badge label="Not running" tone="exercise" icon="pause" />;
+  return <Badge label="Active" tone="inRange" icon="checkmark-circle" />;
 }
 
 const styles = StyleSheet.create({

@@ -114,9 +114,11 @@ const styles = StyleSheet.create({
   remove: { marginBottom: -spacing.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    alignContent: 'center',
+    columnGap: spacing.xs,
     minHeight: controlHeight.compact,
   },
-  hours: { flex: 1 },
+  hours: { flexGrow: 1 },
 });

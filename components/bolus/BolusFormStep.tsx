@@ -73,11 +73,21 @@ export function BolusFormStep({ form, onConfirm }: BolusFormStepProps) {
         error={amount.error}
         hint={`Steps of ${formatDose(DOSE_STEP_U)} · your maximum is ${formatDose(maxBolus)}`}
       />
-      <Button
-        label={form.isLow ? 'Log carbs without insulin' : 'Log an injection instead'}
-        variant="link"
-        onPress={() => router.navigate(form.isLow ? '/log/carbs' : '/log/injection')}
-      />
+      {form.isLow && (
+        <Button
+          label="Log carbs without insulin"
+          variant="link"
+          onPress={() => router.navigate('/log/carbs')}
+        />
+      )}
+      {/* Beside a running or unconfirmed bolus, this link would invite a second dose. */}
+      {!form.isLow && !state.activeBolus && (
+        <Button
+          label="Log an injection instead"
+          variant="link"
+          onPress={() => router.navigate('/log/injection')}
+        />
+      )}
       {discardDialog}
     </Screen>
   );

@@ -5,7 +5,7 @@ import type { Settings } from '../../lib/api/types';
 import type { NoSuggestionReason } from '../../lib/dosing/bolusSuggestion';
 import { spacing } from '../../lib/theme/metrics';
 import { convertFromMgdl, formatGlucoseValue, formatReading } from '../../lib/units/glucose';
-import { DOSE_STEP_U, formatDose, formatDoseInWords } from '../../lib/units/insulin';
+import { formatDose, formatDoseInWords } from '../../lib/units/insulin';
 import { formatNumber } from '../../lib/units/numbers';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
@@ -56,7 +56,7 @@ export function SuggestionCard({ form }: { form: BolusForm }) {
       <View style={styles.total}>
         <View style={styles.totalText}>
           <Text variant="subtitle">Suggested {formatDose(suggestedU).replace(' ', '\u00A0')}</Text>
-          {suggestedU > 0 && <FieldMessage hint={`Rounded down to ${formatDose(DOSE_STEP_U)}`} />}
+          {suggestedU > 0 && <FieldMessage hint="Rounded down" />}
         </View>
         {suggestedU > 0 && (
           <Button

@@ -67,6 +67,15 @@ test('takes over a running patch without the apply and basal steps', async () =>
   expect(screen.getByText('This phone now controls your patch')).toBeVisible();
 });
 
+test('never asks to prime a worn patch whose log is not read yet', async () => {
+  const app = await renderWearer({ route: '/patch/pair' });
+  await app.perform(() => app.wearer.patch.removeUnreachable());
+  app.patch.countCopies = (frame) => (frame.afterSeq === undefined ? 1 : 0);
+  await submitCode(app);
+  await app.advanceClock(20 * SECOND_MS);
+  expect(screen.getByText('Checking your patch')).toBeVisible();
+});
+
 test('scans again when Bluetooth comes back, and says when nothing is found', async () => {
   const app = await renderPairing();
   await app.perform(() => app.adapters.bluetooth.setState('off'));

@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PATCH_SERVICE_UUID } from '../../lib/patch/codec';
 import type { ScannedDevice } from '../../lib/platform/types';
 import { DeviceScanList } from '../devices/DeviceScanList';
+import { Button } from '../ui/Button';
+import { LoadingState } from '../ui/States';
 import { PairingApplyStep } from './PairingApplyStep';
 import { PairingBasalStep } from './PairingBasalStep';
 import { PairingCodeStep } from './PairingCodeStep';
@@ -12,7 +15,7 @@ import { usePatchState } from './usePatchState';
 
 /** The steps after the code follow the patch's state, so pairing resumes after a restart. */
 export function PairPatchScreen() {
-  const { patch, connection } = usePatchState();
+  const { patch, connection, isLogRead } = usePatchState();
   const [device, setDevice] = useState<ScannedDevice | null>(null);
   const [outcome, setOutcome] = useState<PairingOutcome>('alreadyPaired');
 
@@ -48,5 +51,14 @@ export function PairPatchScreen() {
   }
   if (patch.state !== 'pairing') return <PairingResult patch={patch} outcome={outcome} />;
   if (outcome === 'started') return <PairingBasalStep />;
+  // Until its log is read, a patch that is already worn looks new, and must not be primed.
+  if (!isLogRead) {
+    return (
+      <PairingStep stepNumber={2} title="Checking your patch" message="Hold your phone next to it.">
+        <LoadingState label="Checking your patch" />
+        <Button label="Go to your patch" variant="link" onPress={() => router.replace('/patch')} />
+      </PairingStep>
+    );
+  }
   return <PairingApplyStep onApplied={() => setOutcome('started')} />;
 }

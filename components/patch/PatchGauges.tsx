@@ -49,7 +49,7 @@ export function PatchGauges({ patch }: { patch: Device }) {
         isOld={isOld}
       />
       <Gauge
-        label="Expires in"
+        label={isExpired ? 'Lifetime' : 'Expires in'}
         value={isExpired ? 'Expired' : formatLifetime(remainingMs)}
         fraction={isExpired ? 0 : remainingMs / PATCH_LIFETIME_MS}
         color="brand"
