@@ -13,6 +13,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"kindose/server/internal/app"
@@ -26,6 +27,7 @@ const passwordCost = 12
 
 func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	redis.SetLogger(redisLogger{logger})
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)
@@ -74,4 +76,11 @@ func runServer(logger *slog.Logger) error {
 	group.Go(func() error { return instance.Serve(ctx, apiListener) })
 	group.Go(func() error { return instance.ServeMetrics(ctx, metricsListener) })
 	return group.Wait()
+}
+
+// redisLogger keeps the Redis client's messages in the JSON log.
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, arguments...), "component", "redis")
 }

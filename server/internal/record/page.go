@@ -66,6 +66,11 @@ func ReadPage(ctx context.Context, db *gorm.DB, readerID, wearerID uuid.UUID, pa
 		if err := share.AuthorizeRead(tx, readerID, wearerID); err != nil {
 			return err
 		}
+		// Statistics underestimate a wearer with a long history, and the planner would then sort all
+		// remaining rows for each page. A disabled sort has a huge cost, which must not trigger JIT.
+		if err := tx.Exec(`SELECT set_config('enable_sort', 'off', true), set_config('jit', 'off', true)`).Error; err != nil {
+			return err
+		}
 		var latestRevision int64
 		if err := tx.Raw(`SELECT revision FROM wearer_states WHERE account_id = ?`, wearerID).Scan(&latestRevision).Error; err != nil {
 			return err
