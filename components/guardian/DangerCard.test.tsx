@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildResponse } from '../../lib/sharing/testing/fixtures';
 import { SOUND_DURATION_MS } from './DangerSignal';
-import { pressButton, renderGuardianApp } from './testing/renderGuardianApp';
+import { pressButton, renderGuardianApp } from '../../dev/testing/renderGuardianApp';
 
 const renderMiaLow = (route = '/') =>
   renderGuardianApp(route, ({ raiseAlarm, mia }) => raiseAlarm(mia));

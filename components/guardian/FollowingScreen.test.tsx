@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderGuardianApp } from './testing/renderGuardianApp';
+import { pressButton, renderGuardianApp } from '../../dev/testing/renderGuardianApp';
 
 it('leaves a share after a confirmation', async () => {
   const { miaShare } = await renderGuardianApp('/following');

@@ -12,7 +12,7 @@ import {
   buildReading,
 } from '../../lib/sharing/testing/fixtures';
 import { MINUTE_MS } from '../../lib/units/time';
-import { pressButton, renderGuardianApp } from './testing/renderGuardianApp';
+import { pressButton, renderGuardianApp } from '../../dev/testing/renderGuardianApp';
 
 const findGlucose = (valueText) => screen.findByLabelText(new RegExp(`^Glucose: ${valueText}`));
 

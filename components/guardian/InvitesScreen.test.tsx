@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { DAY_MS } from '../../lib/units/time';
-import { pressButton, renderGuardianApp } from './testing/renderGuardianApp';
+import { pressButton, renderGuardianApp } from '../../dev/testing/renderGuardianApp';
 
 async function renderInvite(prepare) {
   let invite;

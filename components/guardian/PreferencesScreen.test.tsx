@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderGuardianApp } from './testing/renderGuardianApp';
+import { renderGuardianApp } from '../../dev/testing/renderGuardianApp';
 
 const chooseOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 

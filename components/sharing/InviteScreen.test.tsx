@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../dev/testing/renderApp';
-import { pressButton } from '../guardian/testing/renderGuardianApp';
+import { pressButton } from '../../dev/testing/renderGuardianApp';
 
 async function renderInviteForm(beforeStart) {
   const app = await renderApp({ role: 'wearer', route: '/sharing', beforeStart });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../dev/testing/renderApp';
 import { DAY_MS } from '../../lib/units/time';
-import { pressButton } from '../guardian/testing/renderGuardianApp';
+import { pressButton } from '../../dev/testing/renderGuardianApp';
 
 const renderSharing = (beforeStart) =>
   renderApp({ role: 'wearer', route: '/sharing', beforeStart });

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp, type TestApp } from '../../../dev/testing/renderApp';
-import type { Account, Alarm, Share } from '../../../lib/api/types';
+import { renderApp, type TestApp } from './renderApp';
+import type { Account, Alarm, Share } from '../../lib/api/types';
 import {
   buildAlarmAlert,
   buildPatch,
   buildReading,
   NOW_MS,
-} from '../../../lib/sharing/testing/fixtures';
-import { selectWearer } from '../useSelectedWearer';
+} from '../../lib/sharing/testing/fixtures';
+import { selectWearer } from '../../components/guardian/useSelectedWearer';
 
 export const pressButton = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
