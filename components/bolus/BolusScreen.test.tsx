@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../lib/units/time';
-import { getButton, renderWearer } from '../patch/testing/renderWearer';
+import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 const AMOUNT = 'Amount, units';
 const CARBS = 'Carbs, g';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
-import { getButton, renderWearer } from '../patch/testing/renderWearer';
+import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 async function openConfirmation() {
   const app = await renderWearer();

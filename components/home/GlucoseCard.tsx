@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GlucoseReading, GlucoseUnit } from '../../lib/api/types';
 import { GLUCOSE_LEVEL_TONES } from '../../lib/theme/colors';
-import { spacing } from '../../lib/theme/metrics';
 import {
   classifyGlucose,
   formatReading,
@@ -14,7 +13,7 @@ import {
 import { formatAge, isStale } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
+import { Card, CardHeader } from '../ui/Card';
 import { Quantity } from '../ui/Figures';
 import { Text } from '../ui/Text';
 import { GlucoseSparkline, SPARKLINE_SPAN_MS } from './GlucoseSparkline';
@@ -52,7 +51,7 @@ export function GlucoseCard({ latestReading, readings, unit, thresholds }: Gluco
         role="group"
         aria-label={`Glucose: ${formatReading(latestReading, unit)}, ${levelLabel}, ${age}`}
       >
-        <View style={styles.header}>
+        <CardHeader>
           <Text variant="caption" color="secondary">
             {source} · {age}
           </Text>
@@ -61,7 +60,7 @@ export function GlucoseCard({ latestReading, readings, unit, thresholds }: Gluco
             tone={isOld ? 'exercise' : GLUCOSE_LEVEL_TONES[level]}
             icon={isOld ? 'time' : LEVEL_ICONS[level]}
           />
-        </View>
+        </CardHeader>
         <Quantity
           variant="display"
           value={formatReadingValue(latestReading, unit)}
@@ -83,11 +82,4 @@ export function GlucoseCard({ latestReading, readings, unit, thresholds }: Gluco
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 14 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Device } from '../../lib/api/types';
 import { radius, spacing } from '../../lib/theme/metrics';
@@ -9,7 +9,7 @@ import { PatchGauges } from '../patch/PatchGauges';
 import { describePatchStatus, getLastStatusAt } from '../patch/patchText';
 import { usePatchState } from '../patch/usePatchState';
 import { Badge } from '../ui/Badge';
-import { useCardSurface } from '../ui/Card';
+import { CardHeader, useCardSurface } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -22,7 +22,7 @@ export function HomePatchCard({ patch }: { patch: Device }) {
       onPress={() => router.navigate('/patch')}
       style={[styles.card, useCardSurface()]}
     >
-      <View style={styles.header}>
+      <CardHeader>
         <Text weight="bold">
           Patch{' '}
           <Text variant="caption" color="secondary">
@@ -30,7 +30,7 @@ export function HomePatchCard({ patch }: { patch: Device }) {
           </Text>
         </Text>
         <Badge {...status} />
-      </View>
+      </CardHeader>
       <PatchGauges patch={patch} />
     </Touchable>
   );
@@ -43,12 +43,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     borderRadius: radius.card,
-  },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
   },
 });

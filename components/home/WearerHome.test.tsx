@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
-import { getButton, renderWearer } from '../patch/testing/renderWearer';
+import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 function denyLocation(app) {
   app.adapters.permissions.setStatus('location', 'denied');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
 import { SCAN_TIMEOUT_MS } from '../devices/useDeviceScan';
-import { getButton, renderWearer } from './testing/renderWearer';
+import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 const RATE = 'Rate, units an hour';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, renderWearer } from './testing/renderWearer';
+import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 test('stops a reachable patch before it pairs the replacement', async () => {
   const app = await renderWearer({ route: '/patch' });

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { FakePatch } from '../../../dev/fakes/patch/FakePatch';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { saveGlucoseReading } from '../../../lib/alarms/glucoseAlarms';
-import { readSettings } from '../../../lib/records/settingsQueries';
-import { MINUTE_MS, toIsoTime } from '../../../lib/units/time';
-import { HOLD_DURATION_MS } from '../../ui/HoldButton';
+import { FakePatch } from '../fakes/patch/FakePatch';
+import { renderApp } from './renderApp';
+import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
+import { readSettings } from '../../lib/records/settingsQueries';
+import { MINUTE_MS, toIsoTime } from '../../lib/units/time';
+import { HOLD_DURATION_MS } from '../../components/ui/HoldButton';
 
 const THERAPY_SETTINGS = { carbRatio: 10, targetMgdl: 110, sensitivity: 50 };
 
