@@ -57,3 +57,23 @@ describe('parseNumberField', () => {
     expect(parseNumberField('1,15', INJECTION_RULES)).toEqual({ isValid: true, value: 1.15 });
   });
 });
+
+describe('formatNumber where the engine rounds a tie to even', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [124.5, 0, '125'],
+    [6.25, 1, '6.3'],
+  ])('rounds %d up', (value, maxDecimals, expected) => {
+    const { NumberFormat } = Intl;
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation(
+        (locale, options) => new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+      );
+    // The module caches its formatters.
+    jest.resetModules();
+
+    expect(jest.requireActual('./numbers').formatNumber(value, maxDecimals)).toBe(expected);
+  });
+});

@@ -75,7 +75,9 @@ export function formatNumber(value: number, maxDecimals = 2, minDecimals = 0): s
     });
     formatters.set(key, formatter);
   }
-  return formatter.format(value);
+  // Hermes on iOS rounds a tie to even and every other engine up, so no tie may reach the formatter.
+  const scale = 10 ** maxDecimals;
+  return formatter.format(Math.round(value * scale) / scale);
 }
 
 /** Formats a count with its noun: "1 reading", "3 readings". */
