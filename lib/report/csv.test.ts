@@ -65,3 +65,30 @@ test('a name with commas and quotes stays in its cell', () => {
   const [row] = parseRows(buildCsv([createPatchEvents(NOON, 0.8, [], { programName })]));
   expect(row['Basal program']).toBe(programName);
 });
+
+describe('in a locale with a decimal comma', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('separates columns with semicolons and writes decimal commas', () => {
+    const { NumberFormat } = Intl;
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation((_locale, options) => new NumberFormat('de-DE', options));
+    // lib/units caches its formatters.
+    jest.resetModules();
+    const records = createRecordSet(
+      createReading(NOON, 65),
+      createBolus(NOON, 2.55),
+      createPatchEvents(NOON, 0.125, [], { programName: 'Work; late' }),
+    );
+    const period = createPeriod('2026-03-02', '2026-03-03');
+
+    const csvText = jest.requireActual('./csv').buildLogbookCsv({ records, period, unit: 'mmol' });
+
+    expect(Papa.parse(csvText, { header: true, delimiter: ';' }).data).toMatchObject([
+      { 'Glucose (mmol/L)': '3,6' },
+      { 'Bolus (U)': '2,55', 'Bolus requested (U)': '2,55' },
+      { 'Basal rate (U/h)': '0,125', 'Basal program': 'Work; late' },
+    ]);
+  });
+});

@@ -2,7 +2,9 @@ import Papa from 'papaparse';
 
 import { toWallClockMs } from '../stats/calendar';
 import { getBolusTotalU } from '../stats/series';
-import { convertFromMgdl, GLUCOSE_UNIT_LABELS } from '../units/glucose';
+import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../units/glucose';
+import { formatRateValue } from '../units/insulin';
+import { formatNumber } from '../units/numbers';
 import { toIsoTime } from '../units/time';
 import { listLogbookEntries, type LogbookEntry, type LogbookTable } from './logbook';
 import { joinDetails, type DisplaySettings } from './recordDescription';
@@ -25,10 +27,10 @@ const TYPE_LABELS: Record<LogbookTable, string> = {
 
 /** Each amount is in one row only, so that a column's sum is the period's total. */
 interface Amounts {
-  glucose?: number;
-  bolusU?: number;
-  requestedU?: number;
-  rateUh?: number;
+  glucose?: string;
+  bolusU?: string;
+  requestedU?: string;
+  rateUh?: string;
   carbsG?: number;
   exerciseMin?: number;
   programName?: string;
@@ -37,11 +39,17 @@ interface Amounts {
 function getAmounts(entry: LogbookEntry, { unit }: DisplaySettings): Amounts {
   switch (entry.table) {
     case 'glucose_readings':
-      return { glucose: Number(convertFromMgdl(entry.payload.valueMgdl, unit).toFixed(1)) };
+      return { glucose: formatGlucoseValue(entry.payload.valueMgdl, unit) };
     case 'boluses':
-      return { bolusU: getBolusTotalU(entry.payload), requestedU: entry.payload.requestedU };
+      return {
+        bolusU: formatNumber(getBolusTotalU(entry.payload)),
+        requestedU: formatNumber(entry.payload.requestedU),
+      };
     case 'basal_events':
-      return { rateUh: entry.payload.rateUh, programName: entry.payload.programName };
+      return {
+        rateUh: formatRateValue(entry.payload.rateUh),
+        programName: entry.payload.programName,
+      };
     case 'carb_entries':
       return { carbsG: entry.payload.grams };
     case 'exercise_entries':
@@ -49,6 +57,11 @@ function getAmounts(entry: LogbookEntry, { unit }: DisplaySettings): Amounts {
     case 'alarms':
       return {};
   }
+}
+
+/** Where the decimal mark is a comma, a spreadsheet splits at semicolons and reads 3.6 as a date. */
+function getDelimiter(): string {
+  return formatNumber(0.5).includes(',') ? ';' : ',';
 }
 
 /** Returns one row per logbook entry, oldest first. Date and time are the wearer's. */
@@ -91,5 +104,8 @@ export function buildLogbookCsv({
       toIsoTime(entry.timeMs),
     ];
   });
-  return BYTE_ORDER_MARK + Papa.unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN });
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse([header, ...rows], { delimiter: getDelimiter(), escapeFormulae: FORMULA_PATTERN })
+  );
 }
