@@ -121,7 +121,7 @@ test('portal: a guardian’s states', async ({ openPage }) => {
   const alarm = createAlarm(Date.now(), 'low_glucose', '52');
   await uploadRecords(mia.api, [createReading(Date.now(), 52), alarm]);
   await expect(page.getByRole('alert')).toBeVisible();
-  await capturePortal(page, 'guardian-danger', 'days before', { hasNarrow: true });
+  await capturePortal(page, 'guardian-danger', 'previous 14 days', { hasNarrow: true });
 
   await guardian.api.acknowledgeAlarm(alarm.payload.id);
   await openPortalPage(page, 'Alarms');

@@ -1,14 +1,14 @@
 import { describeChange, formatChange, isRepresentative } from './comparison';
 
-const createFigure = (value) => ({ label: 'Average', value, unit: '' });
-
 test.each([
-  ['138', '144', '−6', '6 below the 30 days before'],
-  ['7.7', '7.4', '+0.3', '0.3 above the 30 days before'],
-  ['7,7', '7,7', '0', 'Same as the 30 days before'],
-  ['138', '–', null, null],
-  ['<1', '4', null, null],
-])('compares %s with %s', (current, previous, expectedChange, expectedText) => {
+  ['138', '144', 'mg/dL', '−6', '6 mg/dL below previous 30 days'],
+  ['7.7', '7.4', 'mmol/L', '+0.3', '0.3 mmol/L above previous 30 days'],
+  ['89', '82', '%', '+7', '7 points above previous 30 days'],
+  ['7,7', '7,7', 'mmol/L', '0', 'Same as previous 30 days'],
+  ['138', '–', 'mg/dL', null, null],
+  ['<1', '4', '%', null, null],
+])('compares %s with %s %s', (current, previous, unit, expectedChange, expectedText) => {
+  const createFigure = (value) => ({ label: 'Average', value, unit });
   expect(formatChange(createFigure(current), createFigure(previous))).toBe(expectedChange);
   expect(describeChange(createFigure(current), createFigure(previous), 30)).toBe(expectedText);
 });

@@ -1,6 +1,6 @@
 import type { PeriodAnalysis } from '../../../lib/stats/analysis';
 import type { AmountFigures, Figure, SummaryFigures } from '../../../lib/stats/figures';
-import { formatNumber, parseDecimalInput } from '../../../lib/units/numbers';
+import { formatCount, formatNumber, parseDecimalInput } from '../../../lib/units/numbers';
 
 /** The amounts that a period leads with: daily averages where it has them, or else its totals. */
 export function getMainAmounts(figures: SummaryFigures): AmountFigures {
@@ -33,12 +33,15 @@ export function formatChange(current: Figure, previous: Figure): string | null {
   return `${change > 0 ? '+' : '−'}${formatNumber(Math.abs(change))}`;
 }
 
-/** "6 below the 30 days before" */
+/** "6 mg/dL below previous 30 days". The unit ties it to the tile's figure, not to its note. */
 export function describeChange(current: Figure, previous: Figure, dayCount: number): string | null {
   const change = calculateChange(current, previous);
   if (change === null) return null;
-  const previousText = dayCount === 1 ? 'the day before' : `the ${dayCount} days before`;
+  const previousText = dayCount === 1 ? 'previous day' : `previous ${dayCount} days`;
   if (change === 0) return `Same as ${previousText}`;
   const direction = change > 0 ? 'above' : 'below';
-  return `${formatNumber(Math.abs(change))} ${direction} ${previousText}`;
+  const amount = Math.abs(change);
+  const amountText =
+    current.unit === '%' ? formatCount(amount, 'point') : `${formatNumber(amount)} ${current.unit}`;
+  return `${amountText} ${direction} ${previousText}`;
 }
