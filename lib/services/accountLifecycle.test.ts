@@ -2,7 +2,7 @@ import { pairFakePatch } from '../../dev/testing/pairFakePatch';
 import { saveSettings } from '../account/settingsRecord';
 import { saveGlucoseReading } from '../alarms/glucoseAlarms';
 import { readSettings } from '../records/settingsQueries';
-import { createCarbEntry, createReading, saveCarbEntries } from '../sync/testing/records';
+import { createCarbEntry, createReading, saveCarbEntries } from '../../dev/testing/syncRecords';
 import { MINUTE_MS } from '../units/time';
 import { createTestWorld } from '../../dev/testing/createTestWorld';
 

@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 
-import { createCarbEntry } from '../sync/testing/records';
+import { createCarbEntry } from '../../dev/testing/syncRecords';
 import { POLL_INTERVAL_MS } from './liveUpdates';
 import { createTestWorld } from '../../dev/testing/createTestWorld';
 

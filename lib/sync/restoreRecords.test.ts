@@ -4,8 +4,8 @@ import { countUnsyncedRecords } from '../records/syncQueries';
 import { DEFAULT_SETTINGS } from '../units/defaultSettings';
 import { HOUR_MS, toIsoTime } from '../units/time';
 import { restoreRecords } from './restoreRecords';
-import { createSyncFixture } from './testing/createSyncFixture';
-import { createCarbEntry, saveCarbEntries, START_TIME_MS } from './testing/records';
+import { createSyncFixture } from '../../dev/testing/createSyncFixture';
+import { createCarbEntry, saveCarbEntries, START_TIME_MS } from '../../dev/testing/syncRecords';
 
 const START_TIME = toIsoTime(START_TIME_MS);
 

@@ -9,8 +9,13 @@ import {
   MAX_URGENT_BACKOFF_MS,
   startSyncService,
 } from './syncService';
-import { createSyncFixture } from './testing/createSyncFixture';
-import { createCarbEntry, createReading, saveCarbEntries, START_TIME_MS } from './testing/records';
+import { createSyncFixture } from '../../dev/testing/createSyncFixture';
+import {
+  createCarbEntry,
+  createReading,
+  saveCarbEntries,
+  START_TIME_MS,
+} from '../../dev/testing/syncRecords';
 
 let fixture;
 let sync;

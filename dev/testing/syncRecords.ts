@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { toIsoTime } from '../../units/time';
+import { toIsoTime } from '../../lib/units/time';
 
 export const START_TIME_MS = Date.parse('2026-03-02T12:00:00Z');
 

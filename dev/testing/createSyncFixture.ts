@@ -1,8 +1,8 @@
-import { FAKE_PASSWORD, FakeApi } from '../../../dev/fakes/api/FakeApi';
-import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
-import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { createApiClient } from '../../api/client';
-import { openRecordStore } from '../../records/recordStore';
+import { FAKE_PASSWORD, FakeApi } from '../fakes/api/FakeApi';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { FakeClock } from '../fakes/FakeClock';
+import { createApiClient } from '../../lib/api/client';
+import { openRecordStore } from '../../lib/records/recordStore';
 
 /** Returns a signed-in wearer's empty record store, and the in-memory server behind `api`. */
 export async function createSyncFixture() {
