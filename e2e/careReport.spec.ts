@@ -7,7 +7,7 @@ import {
   createReading,
   createRecordSet,
 } from '../lib/stats/testing/recordBuilders';
-import { DAY_MS, HOUR_MS } from '../lib/units/time';
+import { DAY_MS, HOUR_MS, toIsoTime } from '../lib/units/time';
 import { expect, test } from './support';
 
 const END_MS = Date.parse('2026-03-31T12:00Z');
@@ -34,15 +34,26 @@ function buildFullestReport() {
     period: createPeriod(START_MS, END_MS),
     unit: 'mmol',
     nowMs: END_MS,
+    lastSyncAt: toIsoTime(END_MS - HOUR_MS),
   });
 }
 
-for (const format of ['A4', 'Letter']) {
-  test(`the fullest summary fits on one ${format} page`, async ({ page }) => {
-    await page.setContent(buildFullestReport());
-    await page.addStyleTag({ content: '.sheet + .sheet { display: none; }' });
+const PRINTERS = [
+  { name: 'A4', options: { format: 'A4' } },
+  { name: 'Letter', options: { format: 'Letter' } },
+  // WebKit prints 1.25 pixels per point where Chromium prints 4/3, and expo-print uses Letter.
+  { name: 'iPhone', options: { format: 'Letter', scale: 16 / 15 } },
+];
 
-    const pdf = await page.pdf({ format });
+for (const { name, options } of PRINTERS) {
+  test(`the fullest summary fits on one ${name} page`, async ({ page }) => {
+    await page.setContent(buildFullestReport());
+    // WebKit prints no CSS columns.
+    await page.addStyleTag({
+      content: '.sheet + .sheet { display: none; } * { column-count: auto !important; }',
+    });
+
+    const pdf = await page.pdf(options);
 
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   });

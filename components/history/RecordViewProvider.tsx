@@ -23,6 +23,8 @@ export interface RecordView {
   settings: DisplaySettings;
   /** False for a guardian, who only reads. */
   isOwner: boolean;
+  /** When the server last heard from the wearer's phone. Null on that phone itself. */
+  lastSyncAt: string | null;
 }
 
 interface RecordViewProviderProps {
@@ -53,7 +55,7 @@ function WearerView({ children }: RecordViewProviderProps) {
     useShallow((state) => state.settings),
   );
   const source = createLocalRecordSource(records);
-  return children({ source, wearerName: displayName, settings, isOwner: true });
+  return children({ source, wearerName: displayName, settings, isOwner: true, lastSyncAt: null });
 }
 
 function GuardianView({ children, ...screenProps }: RecordViewProviderProps) {
@@ -66,6 +68,7 @@ function GuardianView({ children, ...screenProps }: RecordViewProviderProps) {
       wearerName: wearer.displayName,
       settings: getDisplaySettings(toWearerSnapshot(wearer).records.settings, unit),
       isOwner: false,
+      lastSyncAt: wearer.lastSyncAt,
     });
   }
   return (

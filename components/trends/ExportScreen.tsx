@@ -9,8 +9,10 @@ import { buildExportFileName, DEFAULT_REPORT_DAYS } from '../../lib/report/repor
 import { analyzePeriod } from '../../lib/stats/analysis';
 import { formatDateRange, getPeriodDates, type PeriodSelection } from '../../lib/stats/period';
 import { spacing } from '../../lib/theme/metrics';
+import { LastSyncBanner } from '../history/LastSyncBanner';
 import { PeriodButton } from '../history/PeriodButton';
 import { describeReadFailure, type RecordView } from '../history/RecordViewProvider';
+import { RefreshFailedBanner } from '../history/RefreshFailedBanner';
 import { useServices } from '../hooks/useServices';
 import { RowGroup } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -38,7 +40,7 @@ const EXPORT_FORMATS = [
 ] as const;
 
 export function ExportScreen({ view }: { view: RecordView }) {
-  const { wearerName, settings } = view;
+  const { wearerName, settings, lastSyncAt } = view;
   const { unit, timeZone } = settings;
   const { fileSharing } = useServices().adapters;
   const colors = useColors();
@@ -52,7 +54,7 @@ export function ExportScreen({ view }: { view: RecordView }) {
   const sharing = useMutation({
     async mutationFn({ format, records }: { format: ExportFormat; records: RecordSet }) {
       const fileName = buildExportFileName(period, timeZone, format);
-      const input = { wearerName, records, period, unit, nowMs };
+      const input = { wearerName, records, period, unit, nowMs, lastSyncAt };
       if (format === 'pdf') return fileSharing.sharePdf(fileName, buildCareReport(input));
       if (format === 'csv') return fileSharing.shareCsv(fileName, buildLogbookCsv(input));
       if (!imageView.current) throw new Error('imageView is not mounted');
@@ -116,6 +118,11 @@ export function ExportScreen({ view }: { view: RecordView }) {
   return (
     <Screen title="Export for care staff">
       <PeriodButton selection={selection} timeZone={timeZone} onSelect={setSelection} />
+      {query.isRefetchError ? (
+        <RefreshFailedBanner onRetry={() => void query.refetch()} />
+      ) : (
+        <LastSyncBanner view={view} />
+      )}
       <QueryContent
         query={query}
         errorTitle="Couldn’t load the records"

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { analyzePeriod } from '../../lib/stats/analysis';
 import { formatPeriodSelection, type PeriodSelection } from '../../lib/stats/period';
 import { WearerSelector } from '../guardian/WearerSelector';
+import { LastSyncBanner } from '../history/LastSyncBanner';
 import { PeriodDialog } from '../history/PeriodDialog';
 import { describeReadFailure, type RecordView } from '../history/RecordViewProvider';
 import { RefreshFailedBanner } from '../history/RefreshFailedBanner';
@@ -58,7 +59,11 @@ export function TrendsScreen({ view }: { view: RecordView }) {
       {!view.isOwner && <WearerSelector />}
       <Chips label="Period" options={PERIOD_OPTIONS} value={choice} onChange={choosePeriod} />
       {choice === 'custom' && <SectionHeader title={formatPeriodSelection(selection)} />}
-      {query.isRefetchError && <RefreshFailedBanner onRetry={() => void query.refetch()} />}
+      {query.isRefetchError ? (
+        <RefreshFailedBanner onRetry={() => void query.refetch()} />
+      ) : (
+        <LastSyncBanner view={view} />
+      )}
       <QueryContent
         query={query}
         errorTitle="Couldn’t load the trends"

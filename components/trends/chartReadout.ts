@@ -3,7 +3,7 @@ import type { DaySummary, PeriodAnalysis } from '../../lib/stats/analysis';
 import { formatFigure, formatSummaryFigures } from '../../lib/stats/figures';
 import { formatCalendarDate } from '../../lib/stats/period';
 import { formatDate, formatTime } from '../../lib/units/dateFormat';
-import { formatGlucose, formatGlucoseValue, formatReading } from '../../lib/units/glucose';
+import { formatReading } from '../../lib/units/glucose';
 import { formatDose, formatRate } from '../../lib/units/insulin';
 import { MINUTE_MS } from '../../lib/units/time';
 import { getDayCenterMs, isDailyChart } from './plotProps';
@@ -21,12 +21,12 @@ const SAME_MOMENT_MS = 15 * MINUTE_MS;
 const SNAP_FRACTION = 0.04;
 
 function describeDay(day: DaySummary, { unit }: DisplaySettings): ChartReadout {
-  const { average, totals } = formatSummaryFigures({ summary: day, dailyAverages: null }, unit);
-  const { minMgdl, maxMgdl } = day;
+  const { average, glucoseSpan, totals } = formatSummaryFigures(
+    { summary: day, dailyAverages: null },
+    unit,
+  );
   const detail = joinDetails(
-    minMgdl !== null &&
-      maxMgdl !== null &&
-      `${formatGlucoseValue(minMgdl, unit)}–${formatGlucose(maxMgdl, unit)}, average ${average.value}`,
+    glucoseSpan && `${glucoseSpan} ${average.unit}, average ${average.value}`,
     day.insulinU > 0 && `${formatFigure(totals.basal)} basal, ${formatFigure(totals.bolus)} bolus`,
     day.carbsG > 0 && `${formatFigure(totals.carbs)} carbs`,
     day.exerciseMin > 0 && `${formatFigure(totals.exercise)} exercise`,

@@ -20,6 +20,7 @@ function buildReport(records, input = {}) {
     period: createPeriod('2026-03-02', '2026-03-04'),
     unit: 'mgdl',
     nowMs: Date.parse('2026-03-05'),
+    lastSyncAt: null,
     ...input,
   });
 }
@@ -61,6 +62,28 @@ test('with more lows than page 1 holds, it keeps the lowest', () => {
   const [pageText] = listSheetTexts(buildReport(lows));
   expect(pageText).toContain('20 under 70 mg/dL Mar 2, 12:08 PM 61');
   expect(pageText).toContain('12:19 PM 50 The 12 lowest are listed.');
+});
+
+test('a program that ended before the period is not listed as having run', () => {
+  const [pageText] = listSheetTexts(
+    buildReport([createPatchEvents('2026-02-01', 0.8), createReading(NOON, 100)]),
+  );
+  expect(pageText).toContain('No basal program ran in this period.');
+});
+
+test('says so when the phone stopped syncing within the period', () => {
+  const html = buildReport([createReading(NOON, 100)], { lastSyncAt: '2026-03-02T13:00Z' });
+  expect(listSheetTexts(html)[0]).toContain('The phone last synced Mar 2, 1:00 PM');
+});
+
+test('does not mention a last sync that follows the period', () => {
+  const html = buildReport([createReading(NOON, 100)], { lastSyncAt: '2026-03-04T08:00Z' });
+  expect(html).not.toContain('last synced');
+});
+
+test('a report in mmol/L has no figure in mg/dL', () => {
+  const html = buildReport([createSettings(), createReading(NOON, 65)], { unit: 'mmol' });
+  expect(html).not.toContain('mg/dL');
 });
 
 test('names stay text', () => {

@@ -1,6 +1,7 @@
 import { analyzePeriod, type PeriodAnalysis } from '../stats/analysis';
 import { formatDateRange, getPeriodDates, isLongerThanOneDay } from '../stats/period';
 import { DROP_PATH, HEART_PATH } from '../theme/mark';
+import { formatGlucose, MAX_GLUCOSE_MGDL, MIN_GLUCOSE_MGDL } from '../units/glucose';
 import { formatCount } from '../units/numbers';
 import { markup, type Markup } from './markup';
 import { formatDateAndTime } from './recordDescription';
@@ -42,7 +43,7 @@ function renderReport(input: ReportInput): Markup {
   return markup`<div class="report">
     <div class="sheet">${header}${renderSummaryPage(analysis, input)}
       <footer class="note">Percentages count fingerstick readings, not time.
-        LO counts as 20 mg/dL and HI as 600 mg/dL.</footer>
+        LO counts as ${formatGlucose(MIN_GLUCOSE_MGDL, unit)} and HI as ${formatGlucose(MAX_GLUCOSE_MGDL, unit)}.</footer>
     </div>
     <div class="sheet">${runningHeader}${renderPatternPage(analysis, input)}</div>
     <div class="sheet">${runningHeader}${renderLogbookPages(input)}</div>

@@ -15,6 +15,8 @@ export interface ReportInput {
   /** The reader's unit. */
   unit: GlucoseUnit;
   nowMs: number;
+  /** When the server last heard from the wearer's phone. Null when that phone makes the report. */
+  lastSyncAt: string | null;
 }
 
 export function getDisplaySettings(

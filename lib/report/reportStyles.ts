@@ -1,18 +1,26 @@
 import { lightColors as colors } from '../theme/colors';
 
-/** iOS ignores `@page`, so the print call sets this margin too. */
+/** iOS takes this margin from the print call, and every other engine from `@page`. */
 export const PAGE_MARGIN_PT = 34;
 
-/** No paper size is set: the layout fits both A4 and Letter. */
+/**
+ * No paper size is set: the layout fits both A4 and Letter. The condition excludes iOS, where a
+ * WebKit that supports `@page` could add its margin to that of the print call.
+ */
 export const PAGE_STYLES = `
-@page {
-  margin: ${PAGE_MARGIN_PT}pt;
-  @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; }
+@supports not (-webkit-touch-callout: none) {
+  @page {
+    margin: ${PAGE_MARGIN_PT}pt;
+    @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; }
+  }
 }
 body { margin: 0; }
 `;
 
-/** Colour only repeats what shape, weight or a label already says. */
+/**
+ * Colour only repeats what shape, weight or a label already says. WebKit ignores `column-count` in
+ * print, so page 1, which must not grow, uses grids.
+ */
 export const REPORT_STYLES = `
 .report {
   color: ${colors.text};
@@ -49,14 +57,14 @@ footer { margin-top: 12px; }
 .halves { display: flex; gap: 24px; }
 .halves > div { flex: 1; min-width: 0; }
 
-.pairs { column-gap: 18px; font-size: 11px; }
+.pairs { display: grid; column-gap: 18px; font-size: 11px; }
 .pairs li {
   display: flex; justify-content: space-between; gap: 6px; padding: 1px 0;
   border-bottom: 1px solid ${colors.divider}; white-space: nowrap; break-inside: avoid;
 }
-.two-columns { column-count: 2; }
-.three-columns { column-count: 3; }
-.four-columns { column-count: 4; }
+.two-columns { grid-template-columns: repeat(2, 1fr); }
+.three-columns { grid-template-columns: repeat(3, 1fr); }
+.four-columns { grid-template-columns: repeat(4, 1fr); }
 .rates { display: grid; grid-template-columns: repeat(12, 1fr); row-gap: 3px; }
 .rates li { padding-left: 6px; border-left: 1px solid ${colors.outline}; }
 .rates span { display: block; color: ${colors.secondary}; font-size: 11px; white-space: nowrap; }

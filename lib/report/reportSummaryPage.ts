@@ -18,7 +18,7 @@ import {
 } from '../units/glucose';
 import { formatDose, formatRateValue } from '../units/insulin';
 import { formatCount, formatNumber } from '../units/numbers';
-import { formatDuration, MINUTE_MS } from '../units/time';
+import { formatDuration, isStale, MINUTE_MS } from '../units/time';
 import { markup, renderTable, type Markup } from './markup';
 import { joinDetails } from './recordDescription';
 import { GLUCOSE_LEGEND, INSULIN_LEGEND, renderDayChart } from './reportCharts';
@@ -45,7 +45,15 @@ function renderFigure(label: string, { value, unit }: Omit<Figure, 'label'>, not
     <dd><strong>${value}</strong> ${unit}</dd><dd class="note">${note}</dd></div>`;
 }
 
-function renderKeyFigures(analysis: PeriodAnalysis, { unit }: ReportInput): Markup {
+/** After the last sync the timeline assumes the program, and then a patch that expired. */
+function describeMissingSync({ period, timeZone }: PeriodAnalysis, { lastSyncAt }: ReportInput) {
+  if (!lastSyncAt || !isStale(lastSyncAt, period.end.getTime())) return null;
+  const timeText = formatDayAndTime(Date.parse(lastSyncAt), timeZone);
+  return `The phone last synced ${timeText}: later entries are missing, and later basal is assumed.`;
+}
+
+function renderKeyFigures(analysis: PeriodAnalysis, input: ReportInput): Markup {
+  const { unit } = input;
   const { readingCount, injectionU } = analysis.summary;
   const figures = formatSummaryFigures(analysis, unit);
   const { insulin, basal, bolus, carbs, exercise } = figures.daily ?? figures.totals;
@@ -63,7 +71,7 @@ function renderKeyFigures(analysis: PeriodAnalysis, { unit }: ReportInput): Mark
       ${renderFigure(`${scope} insulin`, insulin, `${basal.value} basal · ${bolus.value} bolus`)}
       ${renderFigure(`${scope} carbs`, carbs, `${formatFigure(exercise)} exercise`)}
     </dl>
-    <p class="note">${notes.filter(Boolean).join(' ')}</p>`;
+    <p class="note"><b>${describeMissingSync(analysis, input)}</b> ${notes.filter(Boolean).join(' ')}</p>`;
 }
 
 function renderBands({ summary }: PeriodAnalysis, { unit }: ReportInput): Markup {
@@ -135,9 +143,11 @@ function findLastProgramStart({ records, period }: ReportInput): BasalEvent | un
     .at(-1);
 }
 
-function renderBasalRates(input: ReportInput): Markup {
+function renderBasalRates({ summary }: PeriodAnalysis, input: ReportInput): Markup {
   const { segments, programName } = findLastProgramStart(input) ?? {};
-  if (!segments) return markup`<h2>Basal rates</h2><p>No basal program ran in this period.</p>`;
+  if (!segments || summary.basalU === 0) {
+    return markup`<h2>Basal rates</h2><p>No basal program ran in this period.</p>`;
+  }
   const items = segments.map(
     ({ startHour, rateUh }) =>
       markup`<li><span>${formatHourOfDay(startHour)}</span><b>${formatRateValue(rateUh)}</b></li>`,
@@ -167,5 +177,5 @@ export function renderSummaryPage(analysis: PeriodAnalysis, input: ReportInput):
     <h2>Time without basal delivery <b>${noDeliveryDuration && `${noDeliveryDuration} in all`}</b></h2>
     ${renderDeliveryGaps(analysis)}
     ${renderSettings(records.settings, input)}
-    ${renderBasalRates(input)}`;
+    ${renderBasalRates(analysis, input)}`;
 }

@@ -34,7 +34,7 @@ function downloadCsv(fileName: string, csvText: string) {
 
 /** A shadow root keeps the report's styles and the portal's apart, without a frame. */
 function ReportPreview({ records, analysis: { period }, loadedAtMs }: RangeContentProps) {
-  const { displayName: wearerName, settings } = useWearer();
+  const { displayName: wearerName, lastSyncAt, settings } = useWearer();
   const { unit } = settings;
   const hostRef = useRef<HTMLDivElement>(null);
 
@@ -43,8 +43,9 @@ function ReportPreview({ records, analysis: { period }, loadedAtMs }: RangeConte
     if (!host) return;
     const root = host.shadowRoot ?? host.attachShadow({ mode: 'open' });
     root.adoptedStyleSheets = [styleSheet];
-    root.innerHTML = buildCareReportBody({ wearerName, records, period, unit, nowMs: loadedAtMs });
-  }, [wearerName, records, period, unit, loadedAtMs]);
+    const input = { wearerName, records, period, unit, nowMs: loadedAtMs, lastSyncAt };
+    root.innerHTML = buildCareReportBody(input);
+  }, [wearerName, records, period, unit, loadedAtMs, lastSyncAt]);
 
   return (
     <div
