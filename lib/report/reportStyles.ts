@@ -45,11 +45,11 @@ h1.long { font-size: 15px; line-height: 18px; }
 .source svg { height: 18px; margin-right: 5px; vertical-align: -3px; fill: currentColor; }
 h2 {
   display: flex; justify-content: space-between; align-items: baseline; gap: 12px;
-  margin: 13px 0 5px; padding-bottom: 3px; border-bottom: 1px solid ${colors.text};
+  margin: 11px 0 4px; padding-bottom: 3px; border-bottom: 1px solid ${colors.text};
   font-size: 13px; white-space: nowrap; break-after: avoid;
 }
 h2 small { white-space: normal; text-align: right; }
-footer { margin-top: 12px; }
+footer { margin-top: 8px; }
 
 .figures { display: flex; gap: 8px; margin: 0 1px 4px; }
 .figures div { flex: 1; padding: 7px 10px; border: 1px solid ${colors.outline}; border-radius: 10px; }
@@ -57,7 +57,7 @@ footer { margin-top: 12px; }
 .halves { display: flex; gap: 24px; }
 .halves > div { flex: 1; min-width: 0; }
 
-.pairs { display: grid; column-gap: 18px; font-size: 11px; }
+.pairs { display: grid; column-gap: 18px; font-size: 11px; line-height: 15px; }
 .pairs li {
   display: flex; justify-content: space-between; gap: 6px; padding: 1px 0;
   border-bottom: 1px solid ${colors.divider}; white-space: nowrap; break-inside: avoid;
