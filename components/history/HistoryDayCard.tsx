@@ -18,7 +18,7 @@ interface HistoryDayCardProps {
   day: HistoryDay;
   title: string;
   settings: DisplaySettings;
-  uploadProblems: Record<string, UploadProblem>;
+  uploadProblems: Record<string, UploadProblem> | undefined;
 }
 
 /** Memoised, since the list renders again on every page, scroll step and commit. */
@@ -42,7 +42,7 @@ export const HistoryDayCard = memo(function HistoryDayCard({
         {day.entries.map((entry) => {
           const { table, payload, timeMs } = entry;
           const { title: rowTitle, detail, icon, tone } = describeRecord(entry, settings);
-          const problem = uploadProblems[payload.id];
+          const problem = uploadProblems?.[payload.id];
           return (
             <Row
               key={table + payload.id}

@@ -62,7 +62,8 @@ export function RecordDetailsScreen({ view, locator }: RecordDetailsScreenProps)
 
 function RecordDetails({ view, record }: { view: RecordView; record: LogbookRecord }) {
   const { title, detail, icon, tone, listFields } = describeRecord(record, view.settings);
-  const problem = useUploadProblems(view.source)[record.payload.id];
+  const uploadProblems = useUploadProblems(view.source);
+  const problem = uploadProblems?.[record.payload.id];
   return (
     <>
       <MessageCard icon={icon} tone={tone} title={title} message={detail} />
@@ -70,7 +71,9 @@ function RecordDetails({ view, record }: { view: RecordView; record: LogbookReco
         {listFields().map((field) => (
           <LabelledValue key={field.label} {...field} />
         ))}
-        {view.isOwner && !problem && <LabelledValue label="Sync" value="Up to date" />}
+        {view.isOwner && uploadProblems && !problem && (
+          <LabelledValue label="Sync" value="Up to date" />
+        )}
       </Card>
       {problem && (
         <Banner

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { RecordSource, UploadProblem } from '../../lib/records/recordSource';
+import type { RecordSource } from '../../lib/records/recordSource';
 
 export const UPLOAD_PROBLEM_LABELS = { pending: 'Waiting to sync', failed: 'Couldn’t sync' };
-const NO_PROBLEMS: Record<string, UploadProblem> = {};
 
-/** Returns, by record id, the records that the server does not have. */
+/** Returns, by record id, the records that the server does not have, or undefined until read. */
 export function useUploadProblems(source: RecordSource) {
-  const { data = NO_PROBLEMS } = useQuery({
+  const { data } = useQuery({
     queryKey: [...source.queryKey, 'uploadProblems'],
     queryFn: source.readUploadProblems,
   });
