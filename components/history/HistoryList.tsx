@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { readHistoryPage } from '../../lib/records/historyPages';
+import { readHistoryPage, takeFirstEntries } from '../../lib/records/historyPages';
 import { LOGBOOK_FILTERS, type LogbookFilter } from '../../lib/report/logbook';
 import { getDayStartMs } from '../../lib/stats/calendar';
 import { formatDateRange, getSelectionDates, type PeriodSelection } from '../../lib/stats/period';
@@ -25,6 +26,9 @@ interface HistoryListProps {
   onClearFilter: () => void;
 }
 
+/** Enough rows to fill a tall phone. */
+const FIRST_FRAME_ENTRY_COUNT = 10;
+
 export function HistoryList({ view, selection, filter, onClearFilter }: HistoryListProps) {
   const { source, settings, isOwner } = view;
   const { timeZone } = settings;
@@ -45,6 +49,9 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
       ),
     getNextPageParam: (page) => page.remainingDates,
   });
+  const days = query.data?.pages.flatMap((page) => page.days) ?? [];
+  // The list renders whole days, so the rows below the screen are left out of the first frame.
+  const isFirstFrame = useDeferredValue(query.isPending);
   const retry = () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
 
   function renderEmptyState() {
@@ -88,7 +95,7 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
 
   return (
     <FlatList
-      data={query.data?.pages.flatMap((page) => page.days) ?? []}
+      data={isFirstFrame ? takeFirstEntries(days, FIRST_FRAME_ENTRY_COUNT) : days}
       keyExtractor={(day) => day.date}
       renderItem={({ item }) => (
         <HistoryDayCard

@@ -66,7 +66,8 @@ export function PeriodDialog({ selection, timeZone, onSelect, onDismiss }: Perio
           <PickerButton
             mode="date"
             title={title}
-            value={parseISO(dates[name])}
+            // Noon, since after travel the picker's zone differs from the one that Date has kept.
+            value={parseISO(`${dates[name]}T12:00`)}
             valueText={formatCalendarDate(dates[name], 'fullDate')}
             maximumDate={parseISO(`${toCalendarDate(nowMs, timeZone)}T23:59`)}
             hasError={error !== null}

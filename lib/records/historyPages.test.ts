@@ -1,6 +1,6 @@
 import { FakeDatabases } from '../../dev/fakes/FakeDatabases';
 import { summarizePeriod } from '../stats/summary';
-import { readHistoryPage } from './historyPages';
+import { readHistoryPage, takeFirstEntries } from './historyPages';
 import { createLocalRecordSource } from './recordSource';
 import { openRecordStore } from './recordStore';
 
@@ -78,4 +78,13 @@ test('a period read includes the program that started days before it', async () 
   ]);
   const period = { start: new Date('2026-03-13T00:00Z'), end: new Date('2026-03-14T00:00Z') };
   expect(summarizePeriod(await source.readPeriod(period), period).basalU).toBeCloseTo(3);
+});
+
+test('the first entries end within a day, which keeps its totals', () => {
+  const days = [
+    { carbsG: 20, entries: ['a', 'b'] },
+    { carbsG: 30, entries: ['c', 'd', 'e'] },
+    { carbsG: 10, entries: ['f'] },
+  ];
+  expect(takeFirstEntries(days, 3)).toEqual([days[0], { carbsG: 30, entries: ['c'] }]);
 });

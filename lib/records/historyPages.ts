@@ -31,6 +31,15 @@ export interface HistoryRequest {
   nowMs: number;
 }
 
+/** Returns the days that hold the first `entryCount` entries, without the entries after those. */
+export function takeFirstEntries(days: readonly HistoryDay[], entryCount: number): HistoryDay[] {
+  const [day, ...earlierDays] = days;
+  if (!day || entryCount === 0) return [];
+  if (day.entries.length > entryCount)
+    return [{ ...day, entries: day.entries.slice(0, entryCount) }];
+  return [day, ...takeFirstEntries(earlierDays, entryCount - day.entries.length)];
+}
+
 /** Returns the last `dayCount` days of `dates`, and the earlier ones if there are any. */
 function splitLastDays(dates: DateRange, dayCount: number): [DateRange, DateRange | null] {
   const splitDate = addCalendarDays(dates.lastDate, -dayCount);

@@ -10,7 +10,7 @@ import { startMeterService } from '../meter/meterService';
 import { startPatchService } from '../patch/patchService';
 import type { PlatformAdapters } from '../platform/types';
 import { getDatabaseName, openRecordStore } from '../records/recordStore';
-import type { RecordStore } from '../records/types';
+import type { RecordCommit, RecordStore } from '../records/types';
 import { restoreRecords } from '../sync/restoreRecords';
 import { getSyncQueueKey } from '../sync/syncQueue';
 import { startSyncService } from '../sync/syncService';
@@ -49,7 +49,9 @@ export function createWearerData(
     );
   }
 
-  async function invalidateRecordQueries() {
+  async function invalidateRecordQueries({ changedTables }: RecordCommit) {
+    // The patch's status is stored every minute, and screens get devices from their services.
+    if (changedTables.size === 1 && changedTables.has('devices')) return;
     // Invalidation alone would keep a first load that started before the commit.
     await queryClient.cancelQueries({ queryKey: ['records'] });
     await queryClient.invalidateQueries({ queryKey: ['records'] });
@@ -59,7 +61,7 @@ export function createWearerData(
     const records = await openRecordStore(adapters.databases, accountId);
     cleanups.push(
       records.close,
-      records.subscribe(() => void invalidateRecordQueries()),
+      records.subscribe((commit) => void invalidateRecordQueries(commit)),
       adapters.lifecycle.subscribe((isVisible) => isVisible && void updateTimeZone(records)),
     );
     await updateTimeZone(records);
