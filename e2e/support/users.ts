@@ -63,7 +63,9 @@ export async function readMailLink(email: string) {
 export async function inviteGuardian(wearer: User, email: string) {
   const share = await wearer.api.createShare(email);
   const { route, parameters } = await readMailLink(email);
-  return { share, inviteCode: parameters.inviteCode, route };
+  const { inviteCode } = parameters;
+  if (!inviteCode) throw new Error(`route ${route} has no inviteCode`);
+  return { share, inviteCode, route };
 }
 
 /** Invites and accepts, and returns the active share. */
