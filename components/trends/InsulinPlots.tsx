@@ -29,6 +29,8 @@ export function InsulinDetailPlot({ analysis, width, getX }: PlotProps) {
     y: Math.min(getBolusY(amountU), BOLUS_HEIGHT - MIN_BAR_HEIGHT),
     amountU,
   }));
+  // Of close bars the tallest gets the label, which would otherwise read as its amount.
+  const barsByAmount = [...bars].sort((left, right) => right.amountU - left.amountU);
 
   const maxRateUh = Math.ceil(Math.max(0.5, ...basal.map(({ rateUh }) => rateUh)) * 2) / 2;
   const getBasalY = createScale([0, maxRateUh], [BASAL_HEIGHT - 1, 8]);
@@ -51,7 +53,7 @@ export function InsulinDetailPlot({ analysis, width, getX }: PlotProps) {
           barWidth={hasLabels ? 8 : 3}
           color={colors.insulin}
         />
-        {dropOverlapping(hasLabels ? bars : [], MIN_LABEL_GAP).map(({ x, y, amountU }) => (
+        {dropOverlapping(hasLabels ? barsByAmount : [], MIN_LABEL_GAP).map(({ x, y, amountU }) => (
           <PlotLabel key={x} x={x} top={y - LABEL_ROOM}>
             {formatNumber(amountU)}
           </PlotLabel>

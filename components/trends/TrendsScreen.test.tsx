@@ -72,6 +72,15 @@ test('a touch shows the values at that time', async () => {
   expect(screen.getByText('118 mg/dL · 3 U bolus · basal 0.8 U/h')).toBeOnTheScreen();
 });
 
+test('of two close boluses the larger is labelled', async () => {
+  await renderWearerHistory('/trends', [
+    createBolus('2026-03-02T08:00Z', 0.35),
+    createBolus('2026-03-02T08:20Z', 6.45),
+  ]);
+  expect(screen.getByText('6.45')).toBeOnTheScreen();
+  expect(screen.queryByText('0.35')).not.toBeOnTheScreen();
+});
+
 test('a period with no records shows no figure', async () => {
   await renderWearerHistory('/trends', []);
   expect(screen.getByText('No data for this period')).toBeOnTheScreen();

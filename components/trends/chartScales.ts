@@ -43,12 +43,11 @@ export function listTimeTicks({ period, days, timeZone }: PeriodAnalysis): AxisT
   return ticks;
 }
 
-/** Keeps the items that are at least `minGap` right of the previous kept one. */
+/** Keeps each item that is at least `minGap` from every item kept before it. */
 export function dropOverlapping<Item extends { x: number }>(items: Item[], minGap: number): Item[] {
-  let lastX = -Infinity;
-  return items.filter(({ x }) => {
-    if (x - lastX < minGap) return false;
-    lastX = x;
-    return true;
-  });
+  const keptItems: Item[] = [];
+  for (const item of items) {
+    if (keptItems.every(({ x }) => Math.abs(item.x - x) >= minGap)) keptItems.push(item);
+  }
+  return keptItems;
 }
