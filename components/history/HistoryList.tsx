@@ -15,6 +15,7 @@ import { useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { ErrorState, LoadingState, MessageCard } from '../ui/States';
 import { HistoryDayCard } from './HistoryDayCard';
+import { LastSyncBanner } from './LastSyncBanner';
 import { describeReadFailure, type RecordView } from './RecordViewProvider';
 import { RefreshFailedBanner } from './RefreshFailedBanner';
 import { useUploadProblems } from './useUploadProblems';
@@ -54,6 +55,14 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
   const isFirstFrame = useDeferredValue(query.isPending);
   const retry = () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
 
+  async function loadNextPage() {
+    if (!query.hasNextPage || !query.isSuccess) return;
+    const { data, isError } = await query.fetchNextPage({ cancelRefetch: false });
+    // During a refresh the call only joins it, and the list does not report its end again.
+    const hasNoNewPage = data?.pages.length === query.data.pages.length;
+    if (hasNoNewPage && !isError) await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   function renderEmptyState() {
     if (query.isPending) return <LoadingState />;
     if (query.isError) {
@@ -89,8 +98,9 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
   }
 
   function renderFooter() {
-    if (query.isFetchNextPageError) return <RefreshFailedBanner onRetry={retry} />;
-    return query.hasNextPage ? <LoadingState label="Loading earlier records" /> : null;
+    if (!query.hasNextPage) return null;
+    if (query.isError) return <RefreshFailedBanner onRetry={retry} />;
+    return <LoadingState label="Loading earlier records" />;
   }
 
   return (
@@ -108,10 +118,14 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={7}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
-      }}
-      ListHeaderComponent={query.isRefetchError ? <RefreshFailedBanner onRetry={retry} /> : null}
+      onEndReached={() => void loadNextPage()}
+      ListHeaderComponent={
+        query.isRefetchError ? (
+          <RefreshFailedBanner onRetry={retry} />
+        ) : (
+          <LastSyncBanner view={view} />
+        )
+      }
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
       contentContainerStyle={styles.content}
@@ -120,5 +134,5 @@ export function HistoryList({ view, selection, filter, onClearFilter }: HistoryL
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
+  content: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
 });
