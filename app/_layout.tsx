@@ -1,4 +1,3 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -6,16 +5,15 @@ import { useEffect } from 'react';
 import { AlarmOverlay } from '../components/alarms/AlarmOverlay';
 import { DangerSignal } from '../components/guardian/DangerSignal';
 import { useAppState, useServices } from '../components/hooks/useServices';
+import { RootRenderFailure, ScreenRenderFailure } from '../components/shell/RenderFailure';
 import { RootNavigator } from '../components/shell/RootNavigator';
 import { FailureScreen, LaunchScreen } from '../components/shell/StartupScreens';
 import { useAppFonts } from '../components/shell/useAppFonts';
 import { SnackbarHost } from '../components/ui/Snackbar';
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: ScreenRenderFailure };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return <FailureScreen title="This screen couldn’t be shown" onRetry={() => void retry()} />;
-}
+export const ErrorBoundary = RootRenderFailure;
 
 export default function RootLayout() {
   const { account } = useServices();

@@ -2,8 +2,10 @@ import { useStore } from 'zustand';
 
 import type { AlarmService } from '../../lib/alarms/types';
 import { useAppState } from '../hooks/useServices';
+import { RenderBoundary } from '../ui/RenderBoundary';
 import { AlarmWindow } from './AlarmWindow';
 import { DangerAlarm } from './DangerAlarm';
+import { FallbackAlarm } from './FallbackAlarm';
 import { TestAlarm } from './TestAlarm';
 
 function OpenAlarm({ alarms }: { alarms: AlarmService }) {
@@ -13,7 +15,9 @@ function OpenAlarm({ alarms }: { alarms: AlarmService }) {
   return (
     <AlarmWindow>
       {alarm ? (
-        <DangerAlarm key={alarm.id} alarm={alarm} queuedAlarms={queuedAlarms} />
+        <RenderBoundary key={alarm.id} fallback={<FallbackAlarm alarm={alarm} />}>
+          <DangerAlarm alarm={alarm} queuedAlarms={queuedAlarms} />
+        </RenderBoundary>
       ) : (
         <TestAlarm />
       )}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../lib/theme/metrics';
@@ -9,6 +10,8 @@ import { MessageCard } from '../ui/States';
 interface FailureScreenProps {
   title: string;
   onRetry: () => void;
+  /** Further actions, under "Try again". */
+  children?: ReactNode;
 }
 
 /** Continues the native splash screen while the account's data opens. */
@@ -26,9 +29,16 @@ export function LaunchScreen() {
   );
 }
 
-export function FailureScreen({ title, onRetry }: FailureScreenProps) {
+export function FailureScreen({ title, onRetry, children }: FailureScreenProps) {
   return (
-    <Screen footer={<Button label="Try again" onPress={onRetry} />}>
+    <Screen
+      footer={
+        <>
+          <Button label="Try again" onPress={onRetry} />
+          {children}
+        </>
+      }
+    >
       <View style={styles.content}>
         <MessageCard
           illustration={<BrandMark size={64} />}

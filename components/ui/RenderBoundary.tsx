@@ -1,0 +1,19 @@
+import { Component, type ReactNode } from 'react';
+
+interface RenderBoundaryProps {
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Shows `fallback` from the first render error of `children`, which React logs, until unmounted. */
+export class RenderBoundary extends Component<RenderBoundaryProps> {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    return this.state.hasFailed ? this.props.fallback : this.props.children;
+  }
+}
