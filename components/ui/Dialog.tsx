@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../lib/theme/metrics';
 import { Button } from './Button';
 import { Card } from './Card';
+import { DialogWindow } from './DialogWindow';
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 import { useColors } from './useColors';
@@ -33,20 +34,19 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + spacing.sm, marginBottom: insets.bottom + spacing.sm };
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <DialogWindow label={title} onRequestClose={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
-        <Card aria-modal onAccessibilityEscape={onDismiss} style={[styles.card, margins]}>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onDismiss}
+        />
+        <Card onAccessibilityEscape={onDismiss} style={[styles.card, margins]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <Text role="heading" variant="title">
               {title}
@@ -56,7 +56,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
           </ScrollView>
         </Card>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

@@ -29,6 +29,8 @@ export function HoldButton({
   const colors = useColors();
   const [fill] = useState(() => new Animated.Value(0));
   const [phase, setPhase] = useState<'idle' | 'holding' | 'releasedEarly' | 'confirming'>('idle');
+  // Pressable reports no release between taps under 130 ms apart, so each press restarts the hold.
+  const [pressCount, setPressCount] = useState(0);
   const isHolding = phase === 'holding' && !isDisabled;
 
   function complete() {
@@ -53,7 +55,7 @@ export function HoldButton({
       clearTimeout(timer);
       fill.setValue(0);
     };
-  }, [isHolding, fill]);
+  }, [isHolding, pressCount, fill]);
 
   const width = fill.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
   return (
@@ -65,10 +67,13 @@ export function HoldButton({
         role="button"
         aria-label={spokenLabel}
         disabled={isDisabled}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: spokenLabel }]}
         onAccessibilityAction={openConfirmation}
         onAccessibilityTap={openConfirmation}
-        onPressIn={() => setPhase('holding')}
+        onPressIn={() => {
+          setPhase('holding');
+          setPressCount((count) => count + 1);
+        }}
         onPressOut={() =>
           setPhase((current) => (current === 'holding' ? 'releasedEarly' : current))
         }

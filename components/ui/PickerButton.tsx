@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { DatePickerProps } from '../../lib/platform/types';
 import { controlHeight, radius, spacing } from '../../lib/theme/metrics';
@@ -26,7 +26,10 @@ export function PickerButton({ valueText, hasError, onChange, ...pickerProps }: 
     <>
       <Touchable
         aria-label={`${pickerProps.title}: ${valueText}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
         style={[styles.field, { borderColor: hasError ? colors.danger : colors.outline }]}
       >
         <Icon

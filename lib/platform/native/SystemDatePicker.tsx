@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { darkColors, lightColors } from '../../theme/colors';
 import { controlHeight, fontFamilies, radius, spacing, typeScale } from '../../theme/metrics';
@@ -57,12 +58,12 @@ function IosPickerSheet({ title, value, onClose, ...pickerProps }: DatePickerPro
     </Pressable>
   );
 
+  // Not a modal: a dialog that is dismissed while it presents one stays frozen on screen.
   return (
-    <Modal transparent animationType="fade" onRequestClose={dismiss}>
+    <FullWindowOverlay>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={dismiss} />
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={dismiss} />
         <View
-          aria-modal
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >
@@ -86,7 +87,7 @@ function IosPickerSheet({ title, value, onClose, ...pickerProps }: DatePickerPro
           />
         </View>
       </View>
-    </Modal>
+    </FullWindowOverlay>
   );
 }
 
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   action: {
     minHeight: controlHeight.main,
     justifyContent: 'center',
