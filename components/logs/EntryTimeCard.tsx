@@ -1,8 +1,8 @@
-import { set } from 'date-fns/set';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../lib/theme/metrics';
 import { formatRelativeDay, formatTime } from '../../lib/units/dateFormat';
+import { MINUTE_MS } from '../../lib/units/time';
 import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
 import { PickerButton } from '../ui/PickerButton';
@@ -16,13 +16,9 @@ interface EntryTimeCardProps {
   onChange: (timeMs: number) => void;
 }
 
-function combineDayAndTime(day: Date, time: Date): number {
-  const clockTime = { hours: time.getHours(), minutes: time.getMinutes() };
-  return set(day, { ...clockTime, seconds: 0, milliseconds: 0 }).getTime();
-}
-
 export function EntryTimeCard({ timeMs, nowMs, error, onChange }: EntryTimeCardProps) {
   const value = new Date(timeMs ?? nowMs);
+  const selectTime = (time: Date) => onChange(Math.floor(time.getTime() / MINUTE_MS) * MINUTE_MS);
   return (
     <Card style={styles.card}>
       <Text weight="bold">When</Text>
@@ -34,7 +30,7 @@ export function EntryTimeCard({ timeMs, nowMs, error, onChange }: EntryTimeCardP
           valueText={formatRelativeDay(value, nowMs)}
           maximumDate={new Date(nowMs)}
           hasError={error !== null}
-          onChange={(day) => onChange(combineDayAndTime(day, value))}
+          onChange={selectTime}
         />
         <PickerButton
           mode="time"
@@ -42,7 +38,7 @@ export function EntryTimeCard({ timeMs, nowMs, error, onChange }: EntryTimeCardP
           value={value}
           valueText={timeMs === null ? 'Now' : formatTime(value)}
           hasError={error !== null}
-          onChange={(time) => onChange(combineDayAndTime(value, time))}
+          onChange={selectTime}
         />
       </View>
       <FieldMessage error={error} />

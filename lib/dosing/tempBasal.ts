@@ -1,5 +1,5 @@
 import type { TempBasal } from '../api/types';
-import { formatTime } from '../units/dateFormat';
+import { formatDate, formatTime } from '../units/dateFormat';
 import { formatRate, formatRateValue } from '../units/insulin';
 import { isMultipleOfStep, type NumberRules } from '../units/numbers';
 import { MINUTE_MS } from '../units/time';
@@ -52,7 +52,7 @@ export function describeTempBasal(
 ): string {
   const rates = `${formatRateValue(scheduledRateUh)} → ${formatRate(applyPercent(scheduledRateUh, percent))}`;
   const endMs = startMs + durationMin * MINUTE_MS;
-  const isTomorrow = new Date(endMs).getDate() !== new Date(startMs).getDate();
+  const isTomorrow = formatDate(endMs, 'date') !== formatDate(startMs, 'date');
   const end = isTomorrow ? `${formatTime(endMs)} tomorrow` : formatTime(endMs);
   return `${describeTempPercent(percent)}: ${rates} until ${end}`;
 }

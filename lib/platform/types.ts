@@ -187,7 +187,7 @@ export interface DatePickerProps {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
-  /** Called once, with the chosen value, or null when the picker is dismissed. */
+  /** Called once: with `value` moved to the chosen day or time of day, or null when dismissed. */
   onClose(value: Date | null): void;
 }
 

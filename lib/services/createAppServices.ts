@@ -7,6 +7,7 @@ import { createApiClient } from '../api/client';
 import { invalidateApiQueries } from '../api/invalidateQueries';
 import { createRealtimeConnection } from '../api/realtime';
 import type { PlatformAdapters } from '../platform/types';
+import { clearDateFormatters } from '../units/dateFormat';
 import { INITIAL_APP_STATE } from './appState';
 import { startLiveUpdates } from './liveUpdates';
 import { startLoginUpkeep } from './loginUpkeep';
@@ -54,6 +55,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
     adapters.network.subscribe((isOnline) => state.setState({ isOnline })),
     adapters.lifecycle.subscribe((isInForeground) => {
       if (!isInForeground) return;
+      clearDateFormatters();
       permissions
         .refresh()
         .catch((error: unknown) => logger.logError('reading the permissions failed', error));

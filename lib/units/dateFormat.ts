@@ -15,10 +15,14 @@ export type DateStyle = keyof typeof FORMAT_OPTIONS;
 // Constructing an Intl formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** A formatter keeps the zone that it was created in, so call this when the zone may have changed. */
+export function clearDateFormatters(): void {
+  formatters.clear();
+}
+
 /** Formats in the phone's locale, and in `timeZone` or else the phone's zone. */
 export function formatDate(time: TimeInput, style: DateStyle, timeZone?: string): string {
-  // The offset is in the key because a formatter keeps the zone that it was created in.
-  const key = `${style} ${timeZone ?? new Date().getTimezoneOffset()}`;
+  const key = `${style} ${timeZone}`;
   let formatter = formatters.get(key);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[style], timeZone });

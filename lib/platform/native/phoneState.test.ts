@@ -62,9 +62,13 @@ describe('clock', () => {
     expect(systemClock.getTimeZone()).toBe('America/New_York');
   });
 
-  test('counts the offset east of UTC as positive', () => {
-    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-60);
+  test.each([
+    ['Asia/Tokyo', 540],
+    ['Pacific/Honolulu', -600],
+    ['UTC', 0],
+  ])('gives the offset of %s, whichever zone Date has kept', (timeZone, expectedOffsetMin) => {
+    getCalendars.mockReturnValueOnce([{ timeZone }]);
 
-    expect(systemClock.getUtcOffsetMin()).toBe(60);
+    expect(systemClock.getUtcOffsetMin()).toBe(expectedOffsetMin);
   });
 });
