@@ -6,7 +6,13 @@ import { createAlarmSound } from './alarmSound';
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
-const player = { loop: false, play: jest.fn(), pause: jest.fn(), remove: jest.fn() };
+const player = {
+  loop: false,
+  play: jest.fn(),
+  pause: jest.fn(),
+  remove: jest.fn(),
+  release: jest.fn(),
+};
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -39,5 +45,6 @@ test('ends silent when it is stopped while it starts', async () => {
   await Promise.all([sound.start(), sound.stop()]);
 
   expect(player.pause).toHaveBeenCalled();
+  expect(player.release).toHaveBeenCalled();
   expect(Vibration.cancel).toHaveBeenCalled();
 });

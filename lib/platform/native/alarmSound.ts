@@ -33,6 +33,8 @@ export function createAlarmSound(): AlarmSound {
         Vibration.cancel();
         player?.pause();
         player?.remove();
+        // `remove` only unregisters the player; its decoder would live until garbage collection.
+        player?.release();
         player = null;
       }),
   };
