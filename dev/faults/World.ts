@@ -37,7 +37,7 @@ export class World {
   hasClockChanged = false;
   /** The units of each bolus that the wearer confirmed, by id. */
   readonly confirmedBolusUnits = new Map<string, number>();
-  /** The `cmd` of each command that the wearer asked for and the app has not yet sent or refused. */
+  /** The `cmd` of each basal command that the wearer asked for and the app has not yet sent or refused. */
   readonly requestedCommands = new Set<{ cmd: string }>();
   readonly unconfirmedBolusIds = new Set<string>();
   stopRequests: StopRequest[] = [];

@@ -22,6 +22,7 @@ export function watchCommands(world: World): void {
     if (!INSULIN_COMMANDS.includes(String(cmd))) return;
     if (sentIds.has(id)) return world.reportViolation(1, `${cmd} ${id} was resent`);
     sentIds.add(id);
+    if (cmd === 'bolus' && world.confirmedBolusUnits.has(String(id))) return;
     const request = [...world.requestedCommands].find((requested) => requested.cmd === cmd);
     if (request) world.requestedCommands.delete(request);
     else world.reportViolation(5, `${cmd} ${id} was sent without a confirmation`);

@@ -1,17 +1,16 @@
 import type { BasalSegment } from '../../lib/api/types';
-import type { BolusResult, CommandResult } from '../../lib/patch/types';
+import type { CommandResult } from '../../lib/patch/types';
 import type { AppProcess } from './SimulatedPhone';
 import type { World } from './World';
 
 // No action is awaited: the next fault may kill the app in the middle of it.
 
-function trackRequest(world: World, cmd: string, result: Promise<CommandResult | BolusResult>) {
+function trackRequest(world: World, cmd: string, result: Promise<CommandResult>) {
   const request = { cmd };
   world.requestedCommands.add(request);
   void result.then(({ outcome }) => {
     if (outcome === 'rejected') world.requestedCommands.delete(request);
-    if (outcome === 'stored') return;
-    world.tally.add(cmd === 'bolus' ? 'bolus blocked by the app' : `basal command ${outcome}`);
+    world.tally.add(`basal command ${outcome}`);
   });
 }
 
@@ -40,7 +39,9 @@ export function deliverBolus(world: World, { service }: AppProcess): void {
   const confirmation = service.createConfirmation();
   const request = { confirmation, units, carbsG: 30, glucoseMgdl: null, isGlucoseTyped: false };
   world.confirmedBolusUnits.set(confirmation.id, units);
-  trackRequest(world, 'bolus', service.deliverBolus(request));
+  void service.deliverBolus(request).then(({ outcome }) => {
+    if (outcome === 'rejected') world.tally.add('bolus blocked by the app');
+  });
   // A double tap.
   if (random.drawBoolean(0.2)) void service.deliverBolus(request);
 }

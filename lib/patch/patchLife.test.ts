@@ -205,6 +205,20 @@ describe('a new phone', () => {
     ]);
   });
 
+  it('learns that too while a later bolus is running', async () => {
+    const oldPhone = await startActivePhone();
+    oldPhone.patch.dropNextCommand(5_000);
+    await oldPhone.deliverBolus(2);
+    const phone = await oldPhone.restoreOnNewPhone();
+    await phone.clock.advance(MINUTE_MS);
+    await oldPhone.deliverBolus(3);
+    await phone.pair();
+    expect(await phone.listBoluses()).toMatchObject([
+      { stopReason: 'not_received' },
+      { state: 'delivering' },
+    ]);
+  });
+
   it('ends the restored patch’s basal when it pairs another patch', async () => {
     const phone = await (await startActivePhone()).restoreOnNewPhone();
     const startMs = phone.clock.getTimeMs();

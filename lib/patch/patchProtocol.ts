@@ -6,7 +6,7 @@ import { saveNeverRun } from './commandOutcomes';
 import { openFrameChannel } from './frameChannel';
 import { applyFrame } from './frameHandler';
 import type { StoredStop } from './localState';
-import { findActiveBolus, isPaired, type PatchModel } from './patchModel';
+import { isPaired, type PatchModel } from './patchModel';
 import type { PatchStore } from './patchStore';
 
 export const STATUS_TIMEOUT_MS = 5 * SECOND_MS;
@@ -28,11 +28,14 @@ export function createStopCommand({ id, type }: StoredStop): ControlCommand {
 }
 
 /** Returns the id of the unconfirmed command, or of an unconfirmed bolus from another phone. */
-function findUnconfirmedId(model: PatchModel): string | null {
-  const command = model.paired?.session.command;
+function findUnconfirmedId({ paired, boluses }: PatchModel): string | null {
+  if (!paired) return null;
+  const { command } = paired.session;
   if (command) return command.status === 'unconfirmed' ? command.id : null;
-  const bolus = findActiveBolus(model);
-  return bolus && bolus.state !== 'delivering' ? bolus.id : null;
+  const bolus = boluses.find(({ deviceId, state, isUnconfirmed }) => {
+    return deviceId === paired.device.id && (isUnconfirmed || state === 'pending');
+  });
+  return bolus?.id ?? null;
 }
 
 /** `onReplaced` is called when the patch answers that another phone controls it. */
