@@ -61,6 +61,10 @@ describe('the generated native projects', () => {
     ]);
   });
 
+  test('Android declares no permission a second time, which Google Play rejects', () => {
+    expect(manifest['uses-permission-sdk-23']).toBeUndefined();
+  });
+
   test('Android has one service, of type connectedDevice', () => {
     const types = manifest.application[0].service.map(
       ({ $ }) => $['android:foregroundServiceType'],
