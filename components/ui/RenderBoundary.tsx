@@ -7,13 +7,13 @@ interface RenderBoundaryProps {
 
 /** Shows `fallback` from the first render error of `children`, which React logs, until unmounted. */
 export class RenderBoundary extends Component<RenderBoundaryProps> {
-  state = { hasFailed: false };
+  override state = { hasFailed: false };
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
   }
 
-  render() {
+  override render() {
     return this.state.hasFailed ? this.props.fallback : this.props.children;
   }
 }
