@@ -8,6 +8,7 @@ import { formatDose } from '../../lib/units/insulin';
 import { useAppState, useWearer } from '../hooks/useServices';
 import { usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
+import { showSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
 import { useIsShortScreen } from './AlarmLayout';
 
@@ -57,7 +58,8 @@ export function AlarmActions({ alarm }: { alarm: Alarm }) {
   );
 
   async function acknowledgeAlarm(href?: Href) {
-    await alarms.acknowledgeAlarm(alarm.id);
+    const { isSaved } = await alarms.acknowledgeAlarm(alarm.id);
+    if (!isSaved) showSnackbar('Alarm silenced, but not saved. Your phone may be out of storage.');
     if (href) router.navigate(href);
   }
 

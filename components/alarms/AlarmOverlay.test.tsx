@@ -63,6 +63,15 @@ describe('a danger', () => {
     expect(getAlarm().getByText('Newer reading: 104 mg/dL, just now')).toBeOnTheScreen();
   });
 
+  it('does not call an earlier reading newer after the clock is set back', async () => {
+    await saveReading(120);
+    app.adapters.clock.shiftWallClock(-HOUR_MS);
+    await saveReading(55);
+    await app.advanceClock(0);
+    expect(getAlarm().getByText(/entered by you/)).toBeOnTheScreen();
+    expect(getAlarm().queryByText(/^Newer reading/)).toBeNull();
+  });
+
   it('closes and uploads the acknowledgement', async () => {
     await saveReading(65);
     await pressAlarmButton('Acknowledge');
@@ -89,12 +98,13 @@ describe('a danger', () => {
     expect(getAlarm().getByRole('heading', { name: 'High glucose' })).toBeOnTheScreen();
   });
 
-  it('stays open and says so when the acknowledgement cannot be saved', async () => {
+  it('closes and says so when the acknowledgement cannot be saved', async () => {
     await saveReading(65);
     await app.advanceClock(TOUCH_DELAY_MS);
     jest.spyOn(getWearer().records, 'transact').mockRejectedValueOnce(new Error('disk full'));
     await pressAlarmButton('Acknowledge');
-    expect(getAlarm().getByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('alarm-screen')).toBeNull();
+    expect(screen.getByText(/silenced, but not saved/)).toBeOnTheScreen();
   });
 
   it('opens while the server has ended the login', async () => {

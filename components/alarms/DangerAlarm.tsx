@@ -4,12 +4,13 @@ import { getAlarmAdvice } from '../../lib/alarms/alarmAdvice';
 import type { AlarmType } from '../../lib/alarms/types';
 import type { Alarm } from '../../lib/api/types';
 import { selectInsulinOnBoard } from '../../lib/patch/selectors';
+import { readLatestReading } from '../../lib/records/readingQueries';
 import { describeAlarm, getAlarmGlucose } from '../../lib/report/alarmText';
 import { formatReading, formatReadingValue, GLUCOSE_UNIT_LABELS } from '../../lib/units/glucose';
 import { formatDose } from '../../lib/units/insulin';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
-import { useWearer } from '../hooks/useServices';
+import { useServices, useWearer } from '../hooks/useServices';
 import { usePatchState } from '../patch/usePatchState';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -38,17 +39,16 @@ const LIMIT_LABELS = { low: 'Too low to measure', high: 'Too high to measure' };
 
 /** Returns the reading that caused a glucose alarm, and the latest one if that is newer. */
 function useAlarmReadings({ sourceId }: Alarm) {
+  const { clock } = useServices().adapters;
   const { records } = useWearer();
   return useQuery({
     queryKey: ['records', 'alarmReadings', sourceId],
     async queryFn() {
       const reading = sourceId ? await records.getRecord('glucose_readings', sourceId) : null;
       if (!reading) return null;
-      const [latest] = await records.listRecords('glucose_readings', {
-        isNewestFirst: true,
-        limit: 1,
-      });
-      return { reading, newerReading: latest?.id === reading.id ? undefined : latest };
+      const latest = await readLatestReading(records, clock.getTimeMs());
+      const isNewer = latest && Date.parse(latest.takenAt) > Date.parse(reading.takenAt);
+      return { reading, newerReading: isNewer ? latest : undefined };
     },
   }).data;
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { readLatestReading } from '../../lib/records/readingQueries';
 import { useServices, useWearer } from '../hooks/useServices';
 import { SPARKLINE_SPAN_MS } from './GlucoseSparkline';
 
@@ -11,12 +12,12 @@ export function useRecentReadings() {
     queryKey: ['records', 'recentReadings'],
     refetchOnMount: 'always',
     queryFn: async () => {
-      const startMs = clock.getTimeMs() - SPARKLINE_SPAN_MS;
-      const [[latestReading], readings] = await Promise.all([
-        records.listRecords('glucose_readings', { isNewestFirst: true, limit: 1 }),
-        records.listRecords('glucose_readings', { startMs }),
+      const nowMs = clock.getTimeMs();
+      const [latestReading, readings] = await Promise.all([
+        readLatestReading(records, nowMs),
+        records.listRecords('glucose_readings', { startMs: nowMs - SPARKLINE_SPAN_MS }),
       ]);
-      return { latestReading: latestReading ?? null, readings };
+      return { latestReading, readings };
     },
   });
 }

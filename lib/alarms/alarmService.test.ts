@@ -80,6 +80,42 @@ describe('the queue', () => {
   });
 });
 
+describe('while SQLite fails', () => {
+  const failMethods = (...names) =>
+    names.map((name) => jest.spyOn(phone.records, name).mockRejectedValue(new Error('disk error')));
+
+  it.each([[['transact']], [['transact', 'read']]])(
+    'an acknowledgement ends the sound and the repeats although %j reject',
+    async (methodNames) => {
+      await phone.raiseTestAlarm();
+      failMethods(...methodNames);
+      await phone.acknowledgeFirst();
+      await phone.clock.advance(2 * MINUTE_MS);
+      expect(isSounding()).toBe(false);
+      expect(listShownTitles()).toEqual([]);
+    },
+  );
+
+  it('an acknowledgement leaves the next danger sounding', async () => {
+    await phone.saveReading({ valueMgdl: 60 });
+    await phone.saveReading({ valueMgdl: 300 });
+    failMethods('transact');
+    await phone.acknowledgeFirst();
+    expect(phone.listDangerValues()).toEqual(['300']);
+    expect(isSounding()).toBe(true);
+  });
+
+  it('an acknowledgement is stored with its own time once writes succeed', async () => {
+    const { id } = await phone.raiseTestAlarm();
+    const expectedAckAt = toIsoTime(phone.clock.getTimeMs());
+    const [spy] = failMethods('transact');
+    await phone.acknowledgeFirst();
+    spy.mockRestore();
+    await phone.clock.advance(MINUTE_MS);
+    expect(await phone.records.getRecord('alarms', id)).toMatchObject({ ackAt: expectedAckAt });
+  });
+});
+
 describe('warnings', () => {
   it('posts one notice and makes no sound', async () => {
     await phone.raiseTestAlarm({ type: 'low_reservoir', value: '9.5', severity: 'warning' });
@@ -165,6 +201,15 @@ describe('the recheck reminder', () => {
     await phone.clock.advance(15 * MINUTE_MS - 1);
     expect(listShownTitles()).toEqual([]);
     await phone.clock.advance(1);
+    expect(listShownTitles()).toEqual(['Check your glucose again']);
+  });
+
+  it('fires although the clock was set back after an earlier reading', async () => {
+    await phone.saveReading({ valueMgdl: 120 });
+    phone.clock.shiftWallClock(-HOUR_MS);
+    await phone.saveReading({ valueMgdl: 60 });
+    await phone.acknowledgeFirst();
+    await phone.clock.advance(15 * MINUTE_MS);
     expect(listShownTitles()).toEqual(['Check your glucose again']);
   });
 

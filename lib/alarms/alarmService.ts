@@ -1,21 +1,23 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
+import type { Alarm } from '../api/types';
 import { createSerialQueue } from '../platform/serialQueue';
 import type { Unsubscribe } from '../platform/types';
+import { readLatestReading } from '../records/readingQueries';
 import { readSettings } from '../records/settingsQueries';
 import type { RecordReader, RecordStore } from '../records/types';
 import { SECOND_MS } from '../units/time';
 import { createTestNotification, getRecheckTimeMs, TEST_ALARM_ID } from './alarmNotifications';
-import { createAlarmOutput, type AlarmAdapters } from './alarmOutput';
+import { createAlarmOutput, type AlarmAdapters, type AlarmSnapshot } from './alarmOutput';
 import { dequeueAlarm, listOpenAlarms, saveAcknowledgement } from './alarmRecords';
 import type { AlarmService, AlarmState } from './types';
 
 const WATCHED_TABLES = ['alarms', 'glucose_readings', 'settings'] as const;
 const RETRY_DELAY_MS = 2 * SECOND_MS;
 
-async function readRecheckTimeMs(reader: RecordReader): Promise<number | null> {
-  const [latest] = await reader.listRecords('glucose_readings', { isNewestFirst: true, limit: 1 });
+async function readRecheckTimeMs(reader: RecordReader, nowMs: number): Promise<number | null> {
+  const latest = await readLatestReading(reader, nowMs);
   if (!latest) return null;
   const [lowAlarm] = await reader.listRecords('alarms', {
     where: { sourceId: latest.id, type: 'low_glucose', severity: 'danger', resolvedAt: null },
@@ -40,6 +42,10 @@ export async function startAlarmService({
   }));
   const output = createAlarmOutput(adapters);
   const enqueue = createSerialQueue();
+  /** Kept in memory too, so that a danger can be silenced while SQLite fails. */
+  const acknowledgedIds = new Set<string>();
+  const unsavedAckTimesMs = new Map<string, number>();
+  let details: Pick<AlarmSnapshot, 'unit' | 'recheckAtMs'> | null = null;
   let cancelRetry: Unsubscribe | null = null;
   let cancelTestTimer: Unsubscribe | null = null;
 
@@ -48,26 +54,44 @@ export async function startAlarmService({
     output.setSounding(dangers.length > 0 || isTestAlarmOpen);
   }
 
+  function publishAlarms(alarms: Alarm[]): void {
+    const dangers = alarms.filter(
+      ({ id, severity }) => severity === 'danger' && !acknowledgedIds.has(id),
+    );
+    const warnings = alarms.filter((alarm) => alarm.severity === 'warning');
+    if (!isDeepEqual(state.getState().dangers, dangers)) state.setState({ dangers });
+    if (!isDeepEqual(state.getState().warnings, warnings)) state.setState({ warnings });
+  }
+
+  function updateNotifications(): void {
+    const { dangers, warnings } = state.getState();
+    if (details) output.updateNotifications({ dangers, warnings, ...details });
+  }
+
+  async function saveAcknowledgements(): Promise<void> {
+    for (const [alarmId, ackAtMs] of unsavedAckTimesMs) {
+      await records.transact((transaction) => saveAcknowledgement(transaction, alarmId, ackAtMs));
+      unsavedAckTimesMs.delete(alarmId);
+    }
+  }
+
   function refreshAlarms(): Promise<void> {
     return enqueue(async () => {
       // Read first and in one turn, so that the screen does not wait behind the commit's other reads.
-      const alarms = await records.read(listOpenAlarms);
-      const dangers = alarms.filter((alarm) => alarm.severity === 'danger');
-      const warnings = alarms.filter((alarm) => alarm.severity === 'warning');
-      if (!isDeepEqual(state.getState().dangers, dangers)) state.setState({ dangers });
-      if (!isDeepEqual(state.getState().warnings, warnings)) state.setState({ warnings });
-
+      publishAlarms(await records.read(listOpenAlarms));
       const { unit } = await readSettings(records);
-      const recheckAtMs = await readRecheckTimeMs(records);
-      output.updateNotifications({ dangers, warnings, unit, recheckAtMs });
+      details = { unit, recheckAtMs: await readRecheckTimeMs(records, clock.getTimeMs()) };
+      updateNotifications();
+      // Last, so that a failing write hides no new alarm.
+      await saveAcknowledgements();
     });
   }
 
-  function refreshWithRetry(): void {
-    cancelRetry?.();
-    refreshAlarms().catch((error) => {
-      logger.logError('reading the open alarms failed', error);
-      cancelRetry = clock.startTimer(refreshWithRetry, RETRY_DELAY_MS);
+  function refreshWithRetry(): Promise<void> {
+    return refreshAlarms().catch((error) => {
+      logger.logError('refreshing the open alarms failed', error);
+      cancelRetry?.();
+      cancelRetry = clock.startTimer(() => void refreshWithRetry(), RETRY_DELAY_MS);
     });
   }
 
@@ -85,13 +109,13 @@ export async function startAlarmService({
       if (hasChanged) updateSound();
     }),
     records.subscribe(({ changedTables }) => {
-      if (WATCHED_TABLES.some((table) => changedTables.has(table))) refreshWithRetry();
+      if (WATCHED_TABLES.some((table) => changedTables.has(table))) void refreshWithRetry();
     }),
     lifecycle.subscribe((isInForeground) => {
       openDueTestAlarm();
       // The OS can refuse or interrupt the sound in the background.
       if (isInForeground) updateSound();
-      refreshWithRetry();
+      void refreshWithRetry();
     }),
   ];
 
@@ -115,10 +139,13 @@ export async function startAlarmService({
     state,
     stop,
     async acknowledgeAlarm(alarmId) {
-      await records.transact((transaction) =>
-        saveAcknowledgement(transaction, alarmId, clock.getTimeMs()),
-      );
-      await refreshAlarms();
+      if (!acknowledgedIds.has(alarmId)) unsavedAckTimesMs.set(alarmId, clock.getTimeMs());
+      acknowledgedIds.add(alarmId);
+      const { dangers, warnings } = state.getState();
+      publishAlarms([...dangers, ...warnings]);
+      updateNotifications();
+      await refreshWithRetry();
+      return { isSaved: !unsavedAckTimesMs.has(alarmId) };
     },
     async dismissWarning(alarmId) {
       await records.transact(async (transaction) => {

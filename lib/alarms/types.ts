@@ -16,8 +16,11 @@ export interface AlarmState {
 
 export interface AlarmService {
   state: StoreApi<AlarmState>;
-  /** Sets `ackAt` on one danger. Every other alarm stays open. */
-  acknowledgeAlarm(alarmId: string): Promise<void>;
+  /**
+   * Closes one danger at once and sets its `ackAt`. Every other alarm stays open. A failed write
+   * is retried until it succeeds.
+   */
+  acknowledgeAlarm(alarmId: string): Promise<{ isSaved: boolean }>;
   /** Hides a warning on this phone. It opens again if it rises to a danger. */
   dismissWarning(alarmId: string): Promise<void>;
   /** Runs the sound, notifications and screen of a danger after `delayMs`. Stores no record. */

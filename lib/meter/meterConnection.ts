@@ -9,10 +9,11 @@ import {
   type MeterDownload,
 } from './meterSession';
 import type { DownloadTiming } from './readingTimes';
+import { createStorageFailureNotice, type StorageFailureNotice } from './storageFailureNotice';
 import type { MeterPairingResult, MeterState } from './types';
 
 export interface MeterDependencies {
-  adapters: Pick<PlatformAdapters, 'bluetooth' | 'clock' | 'logger'>;
+  adapters: Pick<PlatformAdapters, 'bluetooth' | 'clock' | 'logger' | 'notifications'>;
   records: RecordStore;
 }
 
@@ -117,20 +118,29 @@ export async function runPairing(
 async function receiveReadings(
   { adapters, records }: MeterDependencies,
   session: MeterSession,
+  failureNotice: StorageFailureNotice,
   onStatus: StatusListener,
 ): Promise<void> {
   onStatus({ connectionStatus: 'connected' });
   await session.subscribe();
   const clockSkewMs = await session.readClockSkewMs();
-  const storeDownload = (download: MeterDownload) =>
-    records.transact((transaction) =>
-      saveDownload(transaction, download, createTiming(adapters, clockSkewMs, false)),
-    );
+  const cursor = (await readPairedMeter(records))?.cursor ?? null;
 
-  const meter = await readPairedMeter(records);
-  const download = await session.download(meter?.cursor ?? null);
+  async function storeDownload(download: MeterDownload) {
+    try {
+      await records.transact((transaction) =>
+        saveDownload(transaction, download, createTiming(adapters, clockSkewMs, false)),
+      );
+    } catch (error) {
+      failureNotice.show(download.records, cursor);
+      throw error;
+    }
+  }
+
+  const download = await session.download(cursor);
   await storeDownload(download);
   if (!download.isComplete) throw new Error('download ended without a RACP success');
+  failureNotice.cancel();
   onStatus({ hasDownloadFailed: false });
 
   for (let batch = await session.waitForRecords(); batch; batch = await session.waitForRecords()) {
@@ -161,6 +171,7 @@ export async function runConnectionLoop(
   onStatus: StatusListener,
 ): Promise<void> {
   const { adapters } = dependencies;
+  const failureNotice = createStorageFailureNotice(adapters);
   let failureCount = 0;
   while (!signal.aborted) {
     onStatus({ connectionStatus: 'waiting' });
@@ -168,7 +179,7 @@ export async function runConnectionLoop(
     try {
       connection = await adapters.bluetooth.connect(hwAddress, signal);
       await runSession(adapters, connection, signal, (session) =>
-        receiveReadings(dependencies, session, onStatus),
+        receiveReadings(dependencies, session, failureNotice, onStatus),
       );
       failureCount = 0;
     } catch (error) {

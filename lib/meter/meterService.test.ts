@@ -215,3 +215,32 @@ describe('backfill', () => {
     expect(await phone.listValues()).toEqual([101]);
   });
 });
+
+describe('while SQLite refuses writes', () => {
+  let transactSpy;
+
+  beforeEach(async () => {
+    await startPairedMeter();
+    await phone.takeReadings(110);
+    transactSpy = jest.spyOn(phone.records, 'transact').mockRejectedValue(new Error('disk full'));
+  });
+
+  it('notifies once for each reading that is not stored', async () => {
+    await phone.takeReadings(52, 48);
+    await phone.clock.advance(MINUTE_MS);
+    const notification = { title: 'Your reading wasn’t saved', channel: 'danger' };
+    expect(phone.adapters.notifications.shownHistory).toMatchObject([
+      { notification },
+      { notification },
+    ]);
+  });
+
+  it('raises the alarm and withdraws the notice once a write succeeds', async () => {
+    await phone.takeReadings(52);
+    transactSpy.mockRestore();
+    await phone.clock.advance(RECONNECT_DELAY_MS);
+    await phone.takeReadings(56);
+    expect(phone.listDangerValues()).toEqual(['52', '56']);
+    expect(phone.adapters.notifications.listShown()).toEqual([]);
+  });
+});
