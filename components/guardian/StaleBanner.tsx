@@ -1,6 +1,10 @@
 import { describeError } from '../../lib/api/apiError';
 import { findUnseenNotices } from '../../lib/sharing/notices';
-import { findSilentDevice, type WearerSnapshot } from '../../lib/sharing/wearerSnapshot';
+import {
+  findSilentDevice,
+  type SilentDevice,
+  type WearerSnapshot,
+} from '../../lib/sharing/wearerSnapshot';
 import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { useAccount } from '../hooks/useServices';
@@ -14,6 +18,29 @@ interface StaleBannerProps {
   isServerReachable: boolean;
 }
 
+function describeSilence(device: SilentDevice, name: string, nowMs: number) {
+  switch (device.kind) {
+    case 'phone':
+      return {
+        icon: 'cloud-offline',
+        title: `Last updated ${formatAge(device.lastHeardAt, nowMs)}`,
+        cause: `${name}’s phone may be off or offline. Alerts can’t reach you until it’s back.`,
+      } as const;
+    case 'patch':
+      return {
+        icon: 'bluetooth',
+        title: `Patch last heard ${formatAge(device.lastHeardAt, nowMs)}`,
+        cause: `${name}’s phone can’t reach the patch, so a patch problem could go unnoticed.`,
+      } as const;
+    case 'unknown':
+      return {
+        icon: 'cloud-offline',
+        title: `No data from ${name}`,
+        cause: `${name}’s phone or patch has gone quiet, so a problem could go unnoticed.`,
+      } as const;
+  }
+}
+
 export function StaleBanner({ wearer, isServerReachable }: StaleBannerProps) {
   const nowMs = useNowMs();
   const { noData } = findUnseenNotices(wearer, useAccount().id, nowMs);
@@ -21,16 +48,12 @@ export function StaleBanner({ wearer, isServerReachable }: StaleBannerProps) {
   const silentDevice = findSilentDevice(wearer, nowMs);
   if (!silentDevice) return null;
 
-  const isPhone = silentDevice.kind === 'phone';
-  const age = formatAge(silentDevice.lastHeardAt, nowMs);
-  const cause = isPhone
-    ? `${wearer.name}’s phone may be off or offline. Alerts can’t reach you until it’s back.`
-    : `${wearer.name}’s phone can’t reach the patch, so a patch problem could go unnoticed.`;
+  const { icon, title, cause } = describeSilence(silentDevice, wearer.name, nowMs);
   return (
     <Banner
       tone="warning"
-      icon={isPhone ? 'cloud-offline' : 'bluetooth'}
-      title={isPhone ? `Last updated ${age}` : `Patch last heard ${age}`}
+      icon={icon}
+      title={title}
       message={isServerReachable ? cause : 'Things may have changed since then.'}
     >
       {noData && (

@@ -21,7 +21,8 @@ export interface InsulinStatus {
 export function getInsulinStatus(wearer: WearerSnapshot, nowMs: number): InsulinStatus {
   const { patch, records, settings } = wearer;
   const silentDevice = findSilentDevice(wearer, nowMs);
-  const staleAsOfMs = silentDevice && Date.parse(patch?.lastSeenAt ?? silentDevice.lastHeardAt);
+  const lastHeardAt = patch?.lastSeenAt ?? wearer.lastSyncAt;
+  const staleAsOfMs = silentDevice && lastHeardAt ? Math.min(nowMs, Date.parse(lastHeardAt)) : null;
   const timeMs = staleAsOfMs ?? nowMs;
   const patchEvents = records.basalEvents.filter(({ deviceId }) => deviceId === patch?.id);
   const { rateUh, temp } = getBasalStatus(patch?.state === 'active' ? patchEvents : [], timeMs);

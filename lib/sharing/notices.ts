@@ -2,6 +2,7 @@ import type { Alert, Share, WearerStatus } from '../api/types';
 import { DAY_MS, HOUR_MS } from '../units/time';
 import { hasSeen } from './dangers';
 import { groupShares } from './shares';
+import { findOpenNoDataAlert } from './wearerSnapshot';
 
 const TEST_NOTICE_DURATION_MS = HOUR_MS;
 const ENDED_NOTICE_DURATION_MS = DAY_MS;
@@ -19,7 +20,7 @@ export function findUnseenNotices(
   guardianId: string,
   nowMs: number,
 ): { noData: Alert | null; test: Alert | null } {
-  const noData = alerts.find(({ kind, closedAt }) => kind === 'no_data' && !closedAt);
+  const noData = findOpenNoDataAlert(alerts);
   const test = findRecentTestAlert(alerts, nowMs);
   return {
     noData: noData && !hasSeen(noData, guardianId) ? noData : null,

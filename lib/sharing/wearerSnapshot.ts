@@ -15,6 +15,8 @@ export interface WearerSnapshot {
   patch: Device | null;
 }
 
+export type SilentDevice = { kind: 'phone' | 'patch'; lastHeardAt: string } | { kind: 'unknown' };
+
 export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
   const records = groupRecords(toTableRecords(status.records));
   const patches = records.devices.filter(
@@ -31,14 +33,22 @@ export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
   };
 }
 
-/** Returns the device that has been silent for over 15 minutes, and when it was last heard. */
+export function findOpenNoDataAlert(alerts: readonly Alert[]): Alert | undefined {
+  return alerts.find(({ kind, closedAt }) => kind === 'no_data' && !closedAt);
+}
+
+/**
+ * Returns the device that has been silent for over 15 minutes, and when it was last heard. The
+ * server's no-data alert counts too: a wrong clock on either phone makes old times look recent,
+ * and the device is then `unknown`.
+ */
 export function findSilentDevice(
-  { lastSyncAt, patch }: WearerSnapshot,
+  { alerts, lastSyncAt, patch }: WearerSnapshot,
   nowMs: number,
-): { kind: 'phone' | 'patch'; lastHeardAt: string } | null {
+): SilentDevice | null {
   if (lastSyncAt && isStale(lastSyncAt, nowMs)) return { kind: 'phone', lastHeardAt: lastSyncAt };
   if (patch?.lastSeenAt && isStale(patch.lastSeenAt, nowMs)) {
     return { kind: 'patch', lastHeardAt: patch.lastSeenAt };
   }
-  return null;
+  return findOpenNoDataAlert(alerts) ? { kind: 'unknown' } : null;
 }

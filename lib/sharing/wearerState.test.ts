@@ -1,5 +1,6 @@
 import {
   buildAlarmAlert,
+  buildAlert,
   buildPatch,
   buildReading,
   buildWearer,
@@ -32,6 +33,14 @@ it.each([
 
 it('reports a silent patch although the phone still syncs', () => {
   expect(describeState({ records: buildPatch({ lastSeenAt: getPastTime(16) }) }).label).toBe(
+    'No recent data',
+  );
+});
+
+it('reports a no-data alert although the wearer’s clock makes the patch look recent', () => {
+  const records = buildPatch({ lastSeenAt: getPastTime(-60) });
+
+  expect(describeState({ records, alerts: [buildAlert('no_data', 5)] }).label).toBe(
     'No recent data',
   );
 });
