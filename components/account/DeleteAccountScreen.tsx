@@ -19,7 +19,8 @@ const CONSEQUENCES = {
     {
       icon: 'trash',
       title: 'Your records are erased',
-      detail: 'Every reading, dose and setting, on this phone and on our server.',
+      detail:
+        'Every reading, dose and setting, on this phone and on our server. On an earlier phone, sign out and choose to erase.',
     },
     { icon: 'people', title: 'Sharing ends', detail: 'Your guardians get no more alerts.' },
   ],

@@ -103,6 +103,15 @@ test('sign-out warns about records that are not uploaded', async () => {
   expect(screen.getByText('1 record not uploaded yet')).toBeOnTheScreen();
 });
 
+test('sign-out erases the phone’s records when asked to', async () => {
+  const app = await renderApp({ role: 'wearer', route: '/account' });
+  await pressButton(app, 'Sign out');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Erase my records from this phone' }));
+  await pressButton(app, 'Sign out and erase');
+
+  expect(app.adapters.databases.listNames()).toEqual([]);
+});
+
 test('deletion needs the typed word', async () => {
   const app = await renderApp({ role: 'wearer', route: '/account/delete' });
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();

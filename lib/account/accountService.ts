@@ -98,10 +98,11 @@ export function createAccountService(dependencies: AccountDependencies): Account
     await openStoredAccount();
   }
 
-  async function signOut() {
+  async function signOut(shouldErase: boolean) {
     if (!stored) return;
     const token = await getToken();
     if (token !== null) await loginStore.saveLogoutToken(token);
+    if (shouldErase) return eraseAccount(stored.account);
     await loginStore.removeToken(stored.account.id);
     await loginStore.removeAccount();
     stored = null;
@@ -165,7 +166,7 @@ export function createAccountService(dependencies: AccountDependencies): Account
         await accountData.restore(login.account, createApi(login.token));
         await adoptLogin(login);
       }),
-    signOut: () => enqueue(signOut),
+    signOut: (options) => enqueue(() => signOut(options?.shouldErase ?? false)),
     deleteAccount: () => enqueue(deleteAccount),
     handleUnauthorized: (refusedToken) => enqueue(() => handleUnauthorized(refusedToken)),
     completePermissionsStep: () =>

@@ -33,8 +33,8 @@ export interface AccountService {
    * wearer uses another phone, unless `replacePhone` is true.
    */
   signIn(input: Credentials & { replacePhone?: boolean }): Promise<void>;
-  /** Works offline. A wearer's records stay on the phone for their next sign-in. */
-  signOut(): Promise<void>;
+  /** Works offline. A wearer's records stay for their next sign-in, unless `shouldErase` is true. */
+  signOut(options?: { shouldErase: boolean }): Promise<void>;
   deleteAccount(): Promise<void>;
   completePermissionsStep(): Promise<void>;
   /** While `isSignInRequired`: leaves the sign-in screen for Home. */

@@ -85,6 +85,19 @@ describe('start-up', () => {
     expect(listServerGrams(world.mia)).toEqual([40]);
   });
 
+  test('a failed start leaves an open danger to its notification, with no sound', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    await logLowReading(phone);
+    await phone.getRecords().transact((writer) => writer.setLocalState('meter.pairing', 'corrupt'));
+    const { adapters, getState } = await phone.restart();
+
+    expect(getState().status).toBe('failed');
+    expect(adapters.alarmSound.isRunning).toBe(false);
+    expect(adapters.notifications.listScheduled()).toContainEqual(
+      expect.objectContaining({ title: 'Low glucose: 52 mg/dL' }),
+    );
+  });
+
   test('reports unreadable storage as a failure, which a retry clears', async () => {
     const phone = await world.startPhoneAs(world.mia);
     phone.adapters.keyValueStorage.error = new Error('disk error');
@@ -245,6 +258,28 @@ describe('deletion', () => {
     expect(listStoredData(phone)).toEqual(EXPECTED_REMAINDER);
     expect(phone.adapters.alarmSound.isRunning).toBe(false);
     expect(world.server.data.findUser(world.mia.email)).toBeUndefined();
+  });
+
+  test('a replaced phone erases its copy at sign-out, with no login', async () => {
+    const replacedPhone = await world.startPhoneAs(world.mia);
+    await pairFakePatch(replacedPhone);
+    const phone = await world.startPhoneAs(world.mia, { replacePhone: true });
+    await phone.account.deleteAccount();
+    await world.clock.advance(MINUTE_MS);
+    await replacedPhone.account.signOut({ shouldErase: true });
+
+    expect(listStoredData(replacedPhone)).toEqual(EXPECTED_REMAINDER);
+  });
+
+  test('erasing at sign-out ends the login and keeps the server’s records', async () => {
+    const phone = await world.startPhoneAs(world.mia);
+    await logCarbs(phone, 40);
+    await phone.account.signOut({ shouldErase: true });
+    await world.clock.advance(0);
+
+    expect(listStoredData(phone)).toEqual(EXPECTED_REMAINDER);
+    expect(world.server.data.logins).toEqual([]);
+    expect(listServerGrams(world.mia)).toEqual([40]);
   });
 
   test('erases the phone when the server’s answer is lost', async () => {

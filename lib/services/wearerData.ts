@@ -92,9 +92,14 @@ export function createWearerData(
     async open(account) {
       const wearer = getOpenWearer(account.id);
       if (wearer) return void wearer.sync.syncNow();
-      // An earlier attempt may have failed with some services started.
       await stopServices();
-      if (account.role === 'wearer') await startServices(account.id);
+      try {
+        if (account.role === 'wearer') await startServices(account.id);
+      } catch (error) {
+        // A started alarm service would sound with no screen to acknowledge on. Its repeats stay.
+        await stopServices();
+        throw error;
+      }
       await permissions
         .refresh()
         .catch((error: unknown) => logger.logError('reading the permissions failed', error));
