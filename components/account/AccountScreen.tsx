@@ -38,7 +38,11 @@ export function AccountScreen() {
         </Text>
       </Card>
       <RowGroup>
-        <Row icon="key" title="Change password" onPress={() => router.push('/account/password')} />
+        <Row
+          icon="key"
+          title="Change password"
+          onPress={() => router.navigate('/account/password')}
+        />
         <Row
           icon="log-out"
           tone="exercise"
@@ -52,7 +56,7 @@ export function AccountScreen() {
           tone="danger"
           title="Delete account"
           detail="This can’t be undone"
-          onPress={() => router.push('/account/delete')}
+          onPress={() => router.navigate('/account/delete')}
         />
       </RowGroup>
       {isSigningOut && <SignOutDialog onDismiss={() => setIsSigningOut(false)} />}

@@ -19,10 +19,13 @@ export function ChangePasswordScreen() {
     async onSubmit(values) {
       await api.changePassword(values);
       showSnackbar('Password changed');
+    },
+    leaveScreen() {
+      allowLeaving();
       closeScreen();
     },
   });
-  const { discardDialog } = useDiscardGuard(isDirty && !isSubmitting);
+  const { allowLeaving, discardDialog } = useDiscardGuard(isDirty && !isSubmitting);
 
   return (
     <Screen

@@ -22,8 +22,8 @@ export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string })
     errorFields: { invalid_email: 'email' },
     async onSubmit({ email }) {
       await api.requestPasswordReset(email);
-      openResetPassword(email);
     },
+    leaveScreen: ({ email }) => openResetPassword(email),
   });
 
   return (

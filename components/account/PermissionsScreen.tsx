@@ -7,6 +7,7 @@ import type { PermissionsState } from '../../lib/account/types';
 import { describeError } from '../../lib/api/apiError';
 import type { Role } from '../../lib/api/types';
 import type { PermissionName, PermissionStatus } from '../../lib/platform/types';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useAccount, useAppState, usePermissions, useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -73,7 +74,7 @@ export function PermissionsScreen() {
   const needsPermissionsStep = useAppState((state) => state.needsPermissionsStep);
   const [isFirstRun] = useState(needsPermissionsStep);
   const request = useMutation({ mutationFn: permissions.requestOrOpenSettings });
-  const completion = useMutation({ mutationFn: completeStep });
+  const completion = useExclusiveMutation({ mutationFn: completeStep });
   const error = request.error ?? completion.error;
 
   async function completeStep() {

@@ -32,8 +32,8 @@ export function ResetPasswordScreen({ initialEmail, initialCode }: ResetPassword
       async onSubmit(values) {
         await api.confirmPasswordReset(values);
         showSnackbar('Password changed. Sign in with your new one.');
-        router.dismissTo({ pathname: '/sign-in', params: { email: values.email } });
       },
+      leaveScreen: ({ email }) => router.dismissTo({ pathname: '/sign-in', params: { email } }),
     },
   );
 

@@ -68,7 +68,7 @@ export function SignInForm({ initialEmail, isEmailFixed = false, children }: Sig
         label="Forgot your password?"
         variant="link"
         onPress={() =>
-          router.push({ pathname: '/forgot-password', params: { email: getValues('email') } })
+          router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } })
         }
       />
       <EntryActions>

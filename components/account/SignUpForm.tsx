@@ -74,7 +74,7 @@ export function SignUpForm() {
           question="Have an account?"
           label="Sign in"
           onPress={() =>
-            router.push({ pathname: '/sign-in', params: { email: getValues('email') } })
+            router.navigate({ pathname: '/sign-in', params: { email: getValues('email') } })
           }
         />
       </EntryActions>

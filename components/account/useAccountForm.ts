@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -12,6 +14,8 @@ interface AccountFormOptions<Input extends FieldValues, Output> {
   /** The field beside which each of the server's refusals is shown. Others become `formError`. */
   errorFields?: Partial<Record<ApiErrorCode, FieldPath<Input>>>;
   onSubmit(values: Output): Promise<void>;
+  /** Navigates after a success, unless the user has left the screen meanwhile. */
+  leaveScreen?(values: Output): void;
 }
 
 export const EMAIL_INPUT_PROPS = {
@@ -28,10 +32,14 @@ export function useAccountForm<Input extends FieldValues, Output extends FieldVa
   defaultValues,
   errorFields = {},
   onSubmit,
+  leaveScreen,
 }: AccountFormOptions<Input, Output>) {
   const { logger } = useServices().adapters;
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty, isSubmitting } = form.formState;
+  const navigation = useNavigation();
+  // `isSubmitting` changes a render later, which the second tap of a double tap can precede.
+  const isLocked = useRef(false);
 
   function showError(error: unknown) {
     if (!(error instanceof ApiError)) logger.logError('submitting an account form failed', error);
@@ -44,14 +52,33 @@ export function useAccountForm<Input extends FieldValues, Output extends FieldVa
     );
   }
 
+  async function runAction(action: (values: Output) => Promise<void>, values: Output) {
+    try {
+      await action(values);
+      // The form stays locked while its screen closes.
+      if (leaveScreen && navigation.isFocused()) return leaveScreen(values);
+    } catch (error) {
+      showError(error);
+    }
+    isLocked.current = false;
+  }
+
   /** Validates the form and passes its values to `action`. */
   function submitTo(action: (values: Output) => Promise<void>) {
-    if (!isSubmitting) void form.handleSubmit((values) => action(values).catch(showError))();
+    if (isLocked.current) return;
+    isLocked.current = true;
+    void form.handleSubmit(
+      (values) => runAction(action, values),
+      () => {
+        isLocked.current = false;
+      },
+    )();
   }
 
   return {
     control: form.control,
     getValues: form.getValues,
+    setValue: form.setValue,
     formError: errors.root?.request?.message,
     isDirty,
     isSubmitting,

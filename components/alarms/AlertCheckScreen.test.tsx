@@ -79,3 +79,18 @@ it('sends a guardian’s test through the server and reports its arrival', async
   await app.advanceClock(0);
   expect(screen.getByText('The test arrived')).toBeOnTheScreen();
 });
+
+it('sends a wearer’s test to their guardians once on a double tap, and shows its delivery', async () => {
+  app = await renderApp({
+    role: 'wearer',
+    route: '/alert-check',
+    beforeStart: ({ server, account }) =>
+      void server.addActiveShare(account, server.addAccount('guardian', 'Dana')),
+  });
+  await app.advanceClock(0);
+  await pressControl('Send a test alert');
+  fireEvent.press(screen.getByRole('button', { name: 'Send test' }));
+  await pressControl('Send test');
+  expect(app.server.requests.filter(({ route }) => route === 'post /test-alerts')).toHaveLength(1);
+  expect(await screen.findByText('Sent, not opened yet')).toBeOnTheScreen();
+});

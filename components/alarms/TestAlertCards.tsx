@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { describeError } from '../../lib/api/apiError';
 import { SECOND_MS } from '../../lib/units/time';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useNowMs } from '../hooks/useNowMs';
 import { useServices, useWearer } from '../hooks/useServices';
 import { Banner } from '../ui/Banner';
@@ -99,7 +100,7 @@ export function WearerTestCard() {
 export function GuardianTestCard() {
   const { api, adapters } = useServices();
   const [hasArrived, setHasArrived] = useState(false);
-  const test = useMutation({
+  const test = useExclusiveMutation({
     mutationFn: api.sendTestAlert,
     onMutate: () => setHasArrived(false),
   });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildResponse } from '../../lib/sharing/testing/fixtures';
 import { SOUND_DURATION_MS } from './DangerSignal';
 import { pressButton, renderGuardianApp } from '../../dev/testing/renderGuardianApp';
+import { RESPONSE_LOCK_MS } from './useAlertActions';
 
 const renderMiaLow = (route = '/') =>
   renderGuardianApp(route, ({ raiseAlarm, mia }) => raiseAlarm(mia));
@@ -83,12 +84,23 @@ describe('I’m on it', () => {
   it('G2: can be withdrawn', async () => {
     const { server, advanceClock } = await renderMiaLow();
     await pressButton('I’m on it, for Mia');
-    await advanceClock(0);
+    await advanceClock(RESPONSE_LOCK_MS);
 
     await pressButton('I can’t help after all, for Mia');
 
     expect(await screen.findByRole('button', { name: 'I’m on it, for Mia' })).toBeOnTheScreen();
     expect(server.data.alerts[0].responses).toEqual([]);
+  });
+
+  it('is not withdrawn by a double tap', async () => {
+    const { server, advanceClock } = await renderMiaLow();
+    await pressButton('I’m on it, for Mia');
+    await advanceClock(300);
+
+    await pressButton('I can’t help after all, for Mia');
+    await advanceClock(RESPONSE_LOCK_MS);
+
+    expect(server.data.alerts[0].responses).toHaveLength(1);
   });
 
   it('answers both of two lows', async () => {

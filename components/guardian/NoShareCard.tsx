@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { Share, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../lib/theme/metrics';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useAccount } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -19,7 +19,7 @@ export function NoShareCard() {
 export function RequestShareCard({ icon, title }: { icon: IconName; title: string }) {
   const { email } = useAccount();
   const colors = useColors();
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: () =>
       Share.share({
         message: `I’d like to be your guardian in Kindose. Open More, then Sharing, and invite ${email}`,

@@ -3,7 +3,11 @@ import { create } from 'zustand';
 
 import { invalidateApiQueries } from '../../lib/api/invalidateQueries';
 import { hasResponded, needsSignal, type Danger } from '../../lib/sharing/dangers';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useAccount, useServices } from '../hooks/useServices';
+
+/** One button sets and withdraws a response, so the second tap of a double tap would undo it. */
+export const RESPONSE_LOCK_MS = 700;
 
 /** Kept on the phone too, so that the sound stops at once and without the server. */
 const useOpenedAlertIds = create<string[]>(() => []);
@@ -32,9 +36,9 @@ export function useMarkAlertSeen() {
 
 /** Sets or withdraws "I'm on it" for every alert of `danger`. */
 export function useDangerResponse(danger: Danger) {
-  const { api, queryClient } = useServices();
+  const { adapters, api, queryClient } = useServices();
   const { id: guardianId } = useAccount();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (isResponding: boolean) =>
       Promise.all(
         danger.alerts
@@ -44,6 +48,10 @@ export function useDangerResponse(danger: Danger) {
           ),
       ),
     onMutate: () => markOpenedLocally(danger.alarm.id),
-    onSuccess: () => invalidateApiQueries(queryClient, { type: 'alerts' }),
+    onSuccess: () =>
+      Promise.all([
+        invalidateApiQueries(queryClient, { type: 'alerts' }),
+        new Promise<void>((resolve) => adapters.clock.startTimer(resolve, RESPONSE_LOCK_MS)),
+      ]),
   });
 }

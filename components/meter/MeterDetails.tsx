@@ -110,7 +110,7 @@ export function MeterDetails({
       <Button
         label="Pair a different meter"
         variant="link"
-        onPress={() => router.push('/meter/pair')}
+        onPress={() => router.navigate('/meter/pair')}
       />
     </>
   );

@@ -32,11 +32,15 @@ export function MeterScreen() {
           title="No meter paired"
           message="Pair a Bluetooth meter, and each reading appears here as you take it."
         >
-          <Button label="Pair meter" icon="bluetooth" onPress={() => router.push('/meter/pair')} />
+          <Button
+            label="Pair meter"
+            icon="bluetooth"
+            onPress={() => router.navigate('/meter/pair')}
+          />
           <Button
             label="Type a reading"
             variant="link"
-            onPress={() => router.push('/log/glucose')}
+            onPress={() => router.navigate('/log/glucose')}
           />
         </MessageCard>
       </Screen>

@@ -21,7 +21,7 @@ export function MoreScreen() {
           leading={<Avatar name={displayName} />}
           title={displayName}
           detail="Account, password and sign out"
-          onPress={() => router.push('/account')}
+          onPress={() => router.navigate('/account')}
         />
         {wearer && <SyncStatusRow sync={wearer.sync} />}
       </RowGroup>
@@ -30,7 +30,7 @@ export function MoreScreen() {
           <SectionHeader title={title} />
           <RowGroup>
             {links.map(({ route, ...content }) => (
-              <Row key={route} {...content} onPress={() => router.push(route)} />
+              <Row key={route} {...content} onPress={() => router.navigate(route)} />
             ))}
           </RowGroup>
         </Fragment>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useServices } from '../hooks/useServices';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -15,7 +16,7 @@ interface ContactPickerButtonProps {
 export function ContactPickerButton({ onPickEmail }: ContactPickerButtonProps) {
   const { adapters, permissions } = useServices();
   const settingsOpening = useMutation({ mutationFn: () => adapters.permissions.openAppSettings() });
-  const picking = useMutation({
+  const picking = useExclusiveMutation({
     mutationFn: async () => {
       if ((await permissions.request('contacts')) !== 'granted') return { isDenied: true };
       const contact = await adapters.contacts.pickContact();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../dev/testing/renderApp';
 import { pressButton } from '../../dev/testing/renderGuardianApp';
@@ -27,6 +27,41 @@ it('sends an invite to an email as people type it, and lists it', async () => {
 
   expect(await screen.findByText('Pending · 1 of 5')).toBeOnTheScreen();
   expect(server.data.mails).toMatchObject([{ to: 'dana@example.com' }]);
+});
+
+it('sends one invite and closes one screen on a double tap', async () => {
+  const { server, advanceClock } = await renderInviteForm();
+  await typeEmail('dana@example.com');
+  const button = screen.getByRole('button', { name: 'Send invite' });
+
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceClock(0);
+
+  expect(server.requests.filter(({ route }) => route === 'post /shares')).toHaveLength(1);
+  expect(await screen.findByText('Pending · 1 of 5')).toBeOnTheScreen();
+});
+
+it('closes no other screen when the answer arrives after the form was left', async () => {
+  const { services, advanceClock } = await renderInviteForm();
+  const { createShare } = services.api;
+  let releaseRequest;
+  jest.spyOn(services.api, 'createShare').mockImplementation(async (email) => {
+    await new Promise((resolve) => (releaseRequest = resolve));
+    return createShare(email);
+  });
+  await typeEmail('dana@example.com');
+  await pressButton('Send invite');
+  await advanceClock(0);
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  releaseRequest();
+  await advanceClock(0);
+
+  expect(await screen.findByText('Pending · 1 of 5')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { emailSchema } from '../../lib/account/inputRules';
-import { describeError } from '../../lib/api/apiError';
+import { useAccountForm } from '../account/useAccountForm';
 import { useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Card, RowGroup } from '../ui/Card';
+import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
@@ -23,35 +22,32 @@ const inviteSchema = z.object({ email: emailSchema });
 export function InviteScreen() {
   const { api } = useServices();
   const { email: initialEmail = '' } = useLocalSearchParams<{ email?: string }>();
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
-    resolver: zodResolver(inviteSchema),
+  const invite = useShareMutation(api.createShare, ({ inviteEmail }) =>
+    showSnackbar(`Invite sent to ${inviteEmail}`),
+  );
+  const { control, formError, isDirty, isSubmitting, setValue, submit } = useAccountForm({
+    schema: inviteSchema,
     defaultValues: { email: initialEmail },
+    errorFields: { invalid_email: 'email', already_invited: 'email', self_invite: 'email' },
+    async onSubmit({ email }) {
+      await invite.mutateAsync(email);
+    },
+    leaveScreen() {
+      allowLeaving();
+      closeScreen();
+    },
   });
-  const { allowLeaving, discardDialog } = useDiscardGuard(formState.isDirty);
-  const invite = useShareMutation(api.createShare, ({ inviteEmail }) => {
-    showSnackbar(`Invite sent to ${inviteEmail}`);
-    allowLeaving();
-    closeScreen();
-  });
-
-  const submit = handleSubmit(({ email }) => {
-    if (invite.isPending) return;
-    invite.mutate(email, {
-      onError: (error) => setError('email', { message: describeError(error) }),
-    });
-  });
+  const { allowLeaving, discardDialog } = useDiscardGuard(isDirty);
 
   return (
     <Screen
       title="Invite a guardian"
       navigation="close"
       footer={
-        <Button
-          label="Send invite"
-          icon="paper-plane"
-          isBusy={invite.isPending}
-          onPress={() => void submit()}
-        />
+        <>
+          <FieldMessage error={formError} isCentered />
+          <Button label="Send invite" icon="paper-plane" isBusy={isSubmitting} onPress={submit} />
+        </>
       }
     >
       <Card>
@@ -64,7 +60,7 @@ export function InviteScreen() {
           autoCapitalize="none"
           autoComplete="off"
           returnKeyType="send"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={submit}
         />
         <ContactPickerButton
           onPickEmail={(email) =>

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { describeError } from '../../lib/api/apiError';
 import { findRecentTestAlert } from '../../lib/sharing/notices';
 import { DELIVERY_STATE_LABELS } from '../../lib/sharing/shares';
 import { formatTime } from '../../lib/units/dateFormat';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useNowMs } from '../hooks/useNowMs';
 import { useAccount, useServices } from '../hooks/useServices';
 import { Button } from '../ui/Button';
@@ -28,7 +28,7 @@ export function TestAlertSection() {
   const alerts = useAlerts(useAccount().id);
   const testAlert = findRecentTestAlert(alerts.data ?? [], useNowMs());
   const [isConfirming, setIsConfirming] = useState(false);
-  const sending = useMutation({
+  const sending = useExclusiveMutation({
     mutationFn: () => api.sendTestAlert(0),
     onSuccess: async () => {
       await alerts.refetch();

@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { invalidateApiQueries } from '../../lib/api/invalidateQueries';
 import type { Share } from '../../lib/api/types';
 import { applyShareChange } from '../../lib/sharing/shares';
+import { useExclusiveMutation } from '../hooks/useExclusiveMutation';
 import { useAccount, useServices } from '../hooks/useServices';
 
 /** The account's pending and active shares, and those that the other side ended lately. */
@@ -18,7 +19,7 @@ export function useShareMutation<Input = void>(
 ) {
   const { queryClient } = useServices();
   const { role } = useAccount();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: changeShare,
     onSuccess: (share) => {
       queryClient.setQueryData<Share[]>(
