@@ -103,17 +103,19 @@ export async function saveSyncResults(
     transaction.markTableChanged(table);
     return { table, id, version, ...getRowUpdate(version, result) };
   });
+  // Without MATERIALIZED, SQLite scans the table and reads the whole batch again for each row.
   await transaction.run(
-    `UPDATE records SET
-       sync_status = verdict ->> 'status', sync_error = verdict ->> 'error',
-       version = verdict ->> 'nextVersion',
-       payload = json_set(payload, '$.version', verdict ->> 'nextVersion')
-     FROM (
+    `WITH verdicts AS MATERIALIZED (
        SELECT records.rowid AS record_rowid, sent.value AS verdict
        FROM json_each(?) AS sent CROSS JOIN records
          ON table_name = sent.value ->> 'table' AND records.id = sent.value ->> 'id'
        WHERE version = sent.value ->> 'version'
-     ) WHERE records.rowid = record_rowid`,
+     )
+     UPDATE records SET
+       sync_status = verdict ->> 'status', sync_error = verdict ->> 'error',
+       version = verdict ->> 'nextVersion',
+       payload = json_set(payload, '$.version', verdict ->> 'nextVersion')
+     FROM verdicts WHERE records.rowid = record_rowid`,
     [JSON.stringify(updates)],
   );
 }
