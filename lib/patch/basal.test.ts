@@ -2,7 +2,7 @@ import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units/time';
 import { selectPatchTimeOffsetMin } from './selectors';
-import { FLAT_SEGMENTS, startActivePhone, startPhone } from './testing/patchHarness';
+import { FLAT_SEGMENTS, startActivePhone, startPhone } from '../../dev/testing/patchHarness';
 
 const DAY_NIGHT_SEGMENTS = [
   { startHour: 0, rateUh: 0.5 },

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../units/time';
-import { startActivePhone, startPhone } from './testing/patchHarness';
+import { startActivePhone, startPhone } from '../../dev/testing/patchHarness';
 
 /** The patch delivers 0.05 U every 2 s. */
 const getDeliveryMs = (units) => units * 40_000;

@@ -1,7 +1,7 @@
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoTime } from '../units/time';
-import { startActivePhone, startPhone } from './testing/patchHarness';
+import { startActivePhone, startPhone } from '../../dev/testing/patchHarness';
 
 const describeOpenAlarms = async (phone) =>
   (await phone.listOpenAlarms()).map(({ type, severity, value }) =>

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../units/time';
-import { FLAT_SEGMENTS, startActivePhone, startPhone } from './testing/patchHarness';
+import { FLAT_SEGMENTS, startActivePhone, startPhone } from '../../dev/testing/patchHarness';
 
 const pairWithCode = (phone, code) => phone.settle(phone.service.pair(phone.patch.hwAddress, code));
 

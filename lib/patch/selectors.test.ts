@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../units/time';
-import { startActivePhone } from './testing/patchHarness';
+import { startActivePhone } from '../../dev/testing/patchHarness';
 
 describe('insulin on board', () => {
   it('A2: does not drop when the phone’s clock jumps ahead', async () => {

@@ -1,13 +1,13 @@
-import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
-import { FakePatch } from '../../../dev/fakes/patch/FakePatch';
-import { listOpenAlarms } from '../../alarms/alarmRecords';
-import type { RecordTable } from '../../api/types';
-import { buildBasalTimeline, sumBasalUnits } from '../../dosing/basalTimeline';
-import { openRecordStore } from '../../records/recordStore';
-import { readSettings } from '../../records/settingsQueries';
-import { startPatchService } from '../patchService';
-import { selectBasalStatus, selectInsulinOnBoard } from '../selectors';
-import type { BolusRequest } from '../types';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { FakePatch } from '../fakes/patch/FakePatch';
+import { listOpenAlarms } from '../../lib/alarms/alarmRecords';
+import type { RecordTable } from '../../lib/api/types';
+import { buildBasalTimeline, sumBasalUnits } from '../../lib/dosing/basalTimeline';
+import { openRecordStore } from '../../lib/records/recordStore';
+import { readSettings } from '../../lib/records/settingsQueries';
+import { startPatchService } from '../../lib/patch/patchService';
+import { selectBasalStatus, selectInsulinOnBoard } from '../../lib/patch/selectors';
+import type { BolusRequest } from '../../lib/patch/types';
 
 const ACCOUNT_ID = '11111111-1111-4111-8111-111111111111';
 const SYNCED_TABLES: RecordTable[] = [
