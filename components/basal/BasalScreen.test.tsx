@@ -42,6 +42,15 @@ describe('temporary basal', () => {
     expect(app.patch.inspect().rateUh).toBe(0.8);
   });
 
+  test('starts on a second hold after the patch refused the first', async () => {
+    const app = await renderBasal();
+    await confirmTempBasal(app, '50');
+    app.patch.rejectNextCommand();
+    await app.hold('Start 50% for 1 h');
+    await app.hold('Start 50% for 1 h');
+    expect(app.patch.inspect().rateUh).toBe(0.4);
+  });
+
   test('is shown as unconfirmed when its ack is lost', async () => {
     const app = await renderBasal();
     await confirmTempBasal(app, '50');

@@ -23,26 +23,32 @@ export function ProgramFields({ form, previousSegments }: ProgramFieldsProps) {
     previousTotal && previousTotal !== dailyTotal ? `${previousTotal} → ${dailyTotal}` : dailyTotal;
   const hasSeveralSegments = segments.length > 1;
 
+  const graph = (
+    <Card>
+      <LabelledValue
+        label="Daily total"
+        value={form.areRatesValid ? comparison : '–'}
+        color="insulin"
+      />
+      <BasalGraph
+        segments={segments}
+        previousSegments={previousSegments}
+        height={96}
+        selectedIndex={hasSeveralSegments ? form.selectedIndex : undefined}
+        onSelect={form.selectSegment}
+      />
+    </Card>
+  );
+
+  // An empty graph above the first rate field would push that field off a small screen.
   return (
     <>
-      <Card>
-        <LabelledValue
-          label="Daily total"
-          value={form.areRatesValid ? comparison : '–'}
-          color="insulin"
-        />
-        <BasalGraph
-          segments={segments}
-          previousSegments={previousSegments}
-          height={96}
-          selectedIndex={hasSeveralSegments ? form.selectedIndex : undefined}
-          onSelect={form.selectSegment}
-        />
-      </Card>
+      {form.hasSavedRates && graph}
       <SegmentEditor form={form} />
       {form.canAddSegment && (
         <Button label="Add a segment" icon="add" variant="link" onPress={form.addSegment} />
       )}
+      {!form.hasSavedRates && graph}
       <Card>
         <TextField
           label="Program name"

@@ -23,13 +23,15 @@ export function TempBasalDialog({ request, onSent, onDismiss }: TempBasalDialogP
   const { patch } = useWearer();
   const state = usePatchState();
   const nowMs = useNowMs();
-  const [confirmation] = useState(() => patch.createConfirmation());
+  const [confirmation, setConfirmation] = useState(() => patch.createConfirmation());
   const { scheduledRateUh, temp } = selectBasalStatus(state, nowMs);
   const start = usePatchCommand(
     () => patch.startTempBasal(request, confirmation),
-    ({ outcome }) => {
-      if (outcome === 'accepted') showSnackbar('Temporary basal started');
-      if (outcome !== 'rejected') onSent();
+    (result) => {
+      if (result.outcome === 'accepted') showSnackbar('Temporary basal started');
+      if (result.outcome !== 'rejected') onSent();
+      // A command id is sent once, so another hold needs a new confirmation.
+      else if (result.reason === 'patchRefused') setConfirmation(patch.createConfirmation());
     },
   );
   const block =

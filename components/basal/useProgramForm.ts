@@ -88,6 +88,7 @@ export function useProgramForm(savedValues: ProgramValues) {
     /** Why the program cannot be saved yet. */
     problem: areRatesValid ? nameError : 'Enter a valid rate for every segment.',
     isDirty: name !== savedValues.name || !isEqual(inputs, createSegmentInputs(savedValues)),
+    hasSavedRates: savedValues.segments !== null,
     canAddSegment: inputs.length < HOURS_PER_DAY,
     setName,
     selectSegment: setSelectedIndex,

@@ -20,44 +20,60 @@ import { formatBolusDuration } from './bolusText';
 import { DoseCard } from './DoseCard';
 import type { BolusForm } from './useBolusForm';
 
+/** What the form showed when the wearer pressed Confirm. */
+export interface BolusReview {
+  confirmation: Confirmation;
+  units: number;
+  glucoseMgdl: number | null;
+  isLow: boolean;
+}
+
 interface BolusConfirmationStepProps {
   form: BolusForm;
-  units: number;
-  confirmation: Confirmation;
+  review: BolusReview;
   onBack: () => void;
   onStored: (bolusId: string) => void;
 }
 
+/** Returns the user's text for why `review` can no longer be delivered, or null. */
+function describeExpiry(review: BolusReview, form: BolusForm, nowMs: number): string | null {
+  if (nowMs >= review.confirmation.expiresAtMs) return createBlock('confirmationExpired').message;
+  if (form.glucose.value !== review.glucoseMgdl || (form.isLow && !review.isLow)) {
+    return 'Your glucose has changed or is out of date. Check this bolus again.';
+  }
+  return form.amount.text === '' ? 'The suggestion has changed. Check this bolus again.' : null;
+}
+
 export function BolusConfirmationStep({
   form,
-  units,
-  confirmation,
+  review,
   onBack,
   onStored,
 }: BolusConfirmationStepProps) {
   const { patch } = useWearer();
   const state = usePatchState();
   const nowMs = useNowMs(SECOND_MS);
-  const { carbs, glucose, suggestion, isGlucoseTyped, retryOfId } = form;
+  const { confirmation, units, glucoseMgdl } = review;
+  const { carbs, suggestion, isGlucoseTyped, retryOfId } = form;
   const delivery = usePatchCommand(
     () =>
       patch.deliverBolus({
         confirmation,
         units,
         carbsG: carbs.value,
-        glucoseMgdl: glucose.value,
+        glucoseMgdl,
         isGlucoseTyped,
         retryOfId,
       }),
     (result) => result.outcome === 'stored' && onStored(result.bolusId),
   );
-  const isExpired = nowMs >= confirmation.expiresAtMs && !delivery.isPending;
+  const expiryMessage = delivery.isPending ? null : describeExpiry(review, form, nowMs);
   const returnToForm = () => !delivery.isPending && onBack();
   usePreventRemove(true, returnToForm);
 
-  const footer = isExpired ? (
+  const footer = expiryMessage ? (
     <>
-      <FieldMessage error={createBlock('confirmationExpired').message} isCentered />
+      <FieldMessage error={expiryMessage} isCentered />
       <Button label="Check it again" onPress={onBack} />
     </>
   ) : (
@@ -76,17 +92,14 @@ export function BolusConfirmationStep({
         units={units}
         caption={units === 1 ? 'unit' : 'units'}
         spokenLabel={formatDoseInWords(units)}
-        color={isExpired ? 'secondary' : 'text'}
+        color={expiryMessage ? 'secondary' : 'text'}
       >
         <FieldMessage hint={`Takes ${formatBolusDuration(units)}`} isCentered />
       </DoseCard>
       <Card>
         {carbs.value !== null && <LabelledValue label="Carbs" value={`${carbs.value} g`} />}
-        {glucose.value !== null && (
-          <LabelledValue
-            label="Glucose"
-            value={formatGlucose(glucose.value, state.settings.unit)}
-          />
+        {glucoseMgdl !== null && (
+          <LabelledValue label="Glucose" value={formatGlucose(glucoseMgdl, state.settings.unit)} />
         )}
         <LabelledValue label="Insulin on board" value={formatDose(form.insulinOnBoardU)} />
         {suggestion.suggestedU !== null && (
@@ -97,7 +110,7 @@ export function BolusConfirmationStep({
   );
 }
 
-function DoseWarning({ form, units }: Pick<BolusConfirmationStepProps, 'form' | 'units'>) {
+function DoseWarning({ form, units }: { form: BolusForm; units: number }) {
   const { suggestedU } = form.suggestion;
   if (form.isLow) {
     return (

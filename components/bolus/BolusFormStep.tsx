@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { checkBolusAvailability } from '../../lib/dosing/commandChecks';
 import { DOSE_STEP_U, formatDose } from '../../lib/units/insulin';
+import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
 import { BlockBanner } from '../patch/BlockBanner';
 import { useBlockOrLock, usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
@@ -37,22 +38,26 @@ export function BolusFormStep({ form, onConfirm }: BolusFormStepProps) {
   const unsavedLowMgdl = form.isLow && form.isGlucoseTyped ? glucose.value : null;
   const isConfirmShown = unsavedLowMgdl === null || amount.text !== '';
 
-  const footer = (
+  // Confirm must not be in view while the amount is below the fold.
+  const isConfirmPinned = useHasRoomForFooter();
+
+  const confirmControls = isConfirmShown && (
+    <>
+      <FieldMessage hint={problem} isCentered />
+      <Button
+        label="Confirm"
+        variant={form.isLow ? 'secondary' : 'primary'}
+        isDisabled={problem !== null}
+        onPress={() => amount.value !== null && onConfirm(amount.value)}
+      />
+    </>
+  );
+  const footer = (unsavedLowMgdl !== null || isConfirmPinned) && (
     <>
       {unsavedLowMgdl !== null && (
         <SaveReadingButton valueMgdl={unsavedLowMgdl} onSaved={() => form.setGlucoseText(null)} />
       )}
-      {isConfirmShown && (
-        <>
-          <FieldMessage hint={problem} isCentered />
-          <Button
-            label="Confirm"
-            variant={form.isLow ? 'secondary' : 'primary'}
-            isDisabled={problem !== null}
-            onPress={() => amount.value !== null && onConfirm(amount.value)}
-          />
-        </>
-      )}
+      {isConfirmPinned && confirmControls}
     </>
   );
 
@@ -73,6 +78,7 @@ export function BolusFormStep({ form, onConfirm }: BolusFormStepProps) {
         error={amount.error}
         hint={`Steps of ${formatDose(DOSE_STEP_U)} · your maximum is ${formatDose(maxBolus)}`}
       />
+      {!isConfirmPinned && confirmControls}
       {form.isLow && (
         <Button
           label="Log carbs without insulin"

@@ -49,7 +49,7 @@ function ProgressAdvice(props: { isConnected: boolean; isCancelling: boolean }) 
         tone="warning"
         icon="bluetooth"
         title="Can’t reach your patch"
-        message="It finishes the bolus by itself. Hold your phone next to it to follow or cancel it."
+        message="Once started, a bolus finishes by itself. Hold your phone next to your patch to follow or cancel it."
       />
     );
   }

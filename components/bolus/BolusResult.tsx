@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 
 import type { Bolus } from '../../lib/api/types';
-import { selectInsulinOnBoard } from '../../lib/patch/selectors';
+import { hasPatchStopped, selectInsulinOnBoard } from '../../lib/patch/selectors';
 import { formatRecentTime } from '../../lib/units/dateFormat';
 import { formatDose, formatDoseInWords, formatReservoir } from '../../lib/units/insulin';
 import { formatNumber } from '../../lib/units/numbers';
 import { useNowMs } from '../hooks/useNowMs';
-import { hasPatchEnded } from '../patch/patchText';
 import { usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -67,7 +66,7 @@ export function BolusResult({ bolus }: { bolus: Bolus }) {
 
 function NextActions({ bolus }: { bolus: Bolus }) {
   const { patch } = usePatchState();
-  const needsNewPatch = patch !== null && hasPatchEnded(patch);
+  const needsNewPatch = patch !== null && hasPatchStopped(patch);
   const canRetry = bolus.deliveredU === 0 && patch !== null && !needsNewPatch;
   return (
     <>

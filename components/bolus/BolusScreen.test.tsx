@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { MINUTE_MS } from '../../lib/units/time';
 import { getButton, renderWearer } from '../../dev/testing/renderWearer';
@@ -84,6 +85,35 @@ describe('suggestion', () => {
     expect(screen.getByLabelText(GLUCOSE)).toHaveDisplayValue('');
   });
 
+  test.each([
+    ['the carbs are lowered', (app) => app.fill(CARBS, '15')],
+    ['its reading is over 10 minutes old', (app) => app.advanceClock(11 * MINUTE_MS)],
+  ])('clears the amount that it filled in when %s', async (_description, changeInput) => {
+    const app = await renderForm();
+    await app.saveReading(160);
+    app.fill(CARBS, '45');
+    await app.press('Use 5.5 units');
+    await changeInput(app);
+    expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('');
+  });
+
+  test('leaves an amount that was edited after Use', async () => {
+    const app = await renderForm();
+    app.fill(CARBS, '45');
+    await app.press('Use 4.5 units');
+    app.fill(AMOUNT, '4');
+    app.fill(CARBS, '15');
+    expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('4');
+  });
+
+  test('is not offered from a cached reading when the readings cannot be read', async () => {
+    const app = await renderWearer();
+    jest.spyOn(app.wearer.records, 'listRecords').mockRejectedValue(new Error('disk I/O error'));
+    await app.press('Bolus');
+    await app.perform(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(screen.getByText('Couldn’t load your records')).toBeVisible();
+  });
+
   test('B8: gives advice instead for 50 mg/dL and 30 g', async () => {
     const app = await renderForm();
     app.fill(CARBS, '30');
@@ -100,6 +130,41 @@ describe('suggestion', () => {
       { valueMgdl: 50, source: 'manual' },
     ]);
     expect(getButton('Acknowledge')).toBeVisible();
+  });
+});
+
+describe('typed glucose', () => {
+  test('is replaced by a reading that is taken later', async () => {
+    const app = await renderForm();
+    app.fill(GLUCOSE, '240');
+    await app.saveReading(90);
+    expect(screen.getByLabelText(GLUCOSE)).toHaveDisplayValue('90');
+  });
+
+  test('is kept when an earlier reading arrives late', async () => {
+    const app = await renderForm();
+    app.fill(GLUCOSE, '50');
+    await app.saveReading(160, 8);
+    expect(screen.getByLabelText(GLUCOSE)).toHaveDisplayValue('50');
+  });
+
+  test('is refused after 10 minutes', async () => {
+    const app = await renderForm();
+    app.fill(GLUCOSE, '240');
+    app.fill(AMOUNT, '2');
+    await app.advanceClock(11 * MINUTE_MS);
+    expect(screen.getByText(/Over 10 minutes old/)).toBeVisible();
+    expect(getButton('Confirm')).toBeDisabled();
+  });
+
+  test('is converted when the unit changes', async () => {
+    const app = await renderForm();
+    app.fill(GLUCOSE, '30');
+    const settings = { ...app.wearer.patch.state.getState().settings, unit: 'mmol' };
+    await app.perform(() =>
+      app.wearer.records.transact((transaction) => transaction.saveRecord('settings', settings)),
+    );
+    expect(screen.getByLabelText('Glucose, mmol/L')).toHaveDisplayValue('1.7');
   });
 });
 
@@ -153,6 +218,25 @@ describe('confirmation', () => {
     expect(screen.queryByRole('button', { name: 'Deliver 3 units' })).toBeNull();
 
     await app.press('Check it again');
+    expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('3');
+  });
+
+  test('delivers nothing when a low arrives during the hold', async () => {
+    const app = await openConfirmation();
+    fireEvent(getButton('Deliver 3 units'), 'pressIn');
+    await app.saveReading(55);
+    await app.perform(() => jest.advanceTimersByTimeAsync(2000));
+    await app.press('Acknowledge');
+    expect(app.patch.inspect().boluses).toEqual([]);
+    expect(getButton('Check it again')).toBeVisible();
+  });
+
+  test('returns to the form, with its input, on the system’s back action', async () => {
+    const app = await renderWearer();
+    await app.press('Bolus');
+    app.fill(AMOUNT, '3');
+    await app.press('Confirm');
+    await app.perform(() => router.back());
     expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('3');
   });
 

@@ -4,12 +4,11 @@ import { Keyboard } from 'react-native';
 
 import type { Bolus, GlucoseReading } from '../../lib/api/types';
 import { getCountedUnits } from '../../lib/dosing/insulinOnBoard';
-import type { Confirmation } from '../../lib/patch/types';
 import { useRecentReadings } from '../home/useRecentReadings';
 import { useWearer } from '../hooks/useServices';
 import { Screen } from '../ui/Screen';
 import { ErrorState, LoadingState } from '../ui/States';
-import { BolusConfirmationStep } from './BolusConfirmationStep';
+import { BolusConfirmationStep, type BolusReview } from './BolusConfirmationStep';
 import { BolusFormStep } from './BolusFormStep';
 import { useBolusForm } from './useBolusForm';
 import { useBolusRecord } from './useBolusRecord';
@@ -21,7 +20,7 @@ interface BolusStepsProps {
 
 type BolusStep =
   | { name: 'form' }
-  | { name: 'confirmation'; units: number; confirmation: Confirmation }
+  | { name: 'confirmation'; review: BolusReview }
   | { name: 'stored'; bolusId: string };
 
 /** `retryOfId` names a bolus that delivered nothing, whose amount and carbs fill the form. */
@@ -31,7 +30,8 @@ export function BolusScreen({ retryOfId }: { retryOfId?: string }) {
   const failedQuery = [readingsQuery, bolusQuery].find((query) => query.isError);
 
   // With a missing or cached reading the calculator could miss a low.
-  if (!readingsQuery.isFetchedAfterMount || !readingsQuery.data || bolusQuery.data === undefined) {
+  const hasFreshReadings = readingsQuery.isFetchedAfterMount && readingsQuery.isSuccess;
+  if (!hasFreshReadings || bolusQuery.data === undefined) {
     return (
       <Screen title="Bolus" navigation="close">
         {failedQuery ? (
@@ -57,7 +57,13 @@ function BolusSteps({ latestReading, failedBolus }: BolusStepsProps) {
 
   function openConfirmation(units: number) {
     Keyboard.dismiss();
-    setStep({ name: 'confirmation', units, confirmation: patch.createConfirmation() });
+    const review = {
+      units,
+      glucoseMgdl: form.glucose.value,
+      isLow: form.isLow,
+      confirmation: patch.createConfirmation(),
+    };
+    setStep({ name: 'confirmation', review });
   }
 
   switch (step.name) {
@@ -67,8 +73,7 @@ function BolusSteps({ latestReading, failedBolus }: BolusStepsProps) {
       return (
         <BolusConfirmationStep
           form={form}
-          units={step.units}
-          confirmation={step.confirmation}
+          review={step.review}
           onBack={() => setStep({ name: 'form' })}
           onStored={(bolusId) => setStep({ name: 'stored', bolusId })}
         />

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { saveGlucoseReading } from '../../lib/alarms/glucoseAlarms';
+import { createManualReading } from '../../lib/records/manualReading';
 import { toIsoTime } from '../../lib/units/time';
 import { useServices, useWearer } from '../hooks/useServices';
 import { Button } from '../ui/Button';
@@ -18,15 +19,7 @@ export function SaveReadingButton({ valueMgdl, onSaved }: SaveReadingButtonProps
 
   function saveReading() {
     const nowMs = clock.getTimeMs();
-    const reading = {
-      id: createUuid(),
-      valueMgdl,
-      source: 'manual',
-      takenAt: toIsoTime(nowMs),
-      deviceId: null,
-      meterLimit: null,
-      isTimeEstimated: false,
-    } as const;
+    const reading = createManualReading(createUuid(), valueMgdl, toIsoTime(nowMs));
     return records.transact((transaction) => saveGlucoseReading(transaction, reading, nowMs));
   }
   const saving = useMutation({ mutationFn: saveReading, onSuccess: onSaved });

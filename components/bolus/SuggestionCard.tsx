@@ -65,7 +65,7 @@ export function SuggestionCard({ form }: { form: BolusForm }) {
             variant="accent"
             isCompact
             isDisabled={isUsed}
-            onPress={() => form.setAmountText(formatNumber(suggestedU))}
+            onPress={() => form.fillSuggestedAmount(suggestedU)}
           />
         )}
       </View>

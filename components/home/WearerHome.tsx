@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AlarmType } from '../../lib/alarms/types';
 import { selectBasalStatus } from '../../lib/patch/selectors';
 import { WarningNotices } from '../alarms/WarningNotices';
+import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
 import { useNowMs } from '../hooks/useNowMs';
 import { usePermissions, useWearer } from '../hooks/useServices';
 import { InjectionOptions } from '../patch/InjectionOptions';
@@ -13,7 +13,6 @@ import { usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/FieldMessage';
 import { Screen } from '../ui/Screen';
-import { useIsLargeText } from '../ui/useTextScale';
 import { HomeGlucose } from './HomeGlucose';
 import { HomeHeader } from './HomeHeader';
 import { HomePatchCard } from './HomePatchCard';
@@ -21,17 +20,13 @@ import { HomeShortcuts } from './HomeShortcuts';
 import { InsulinTiles } from './InsulinTiles';
 import { useHomeBanner } from './useHomeBanner';
 
-/** On a shorter window the shortcuts scroll with the content, and only Bolus stays in view. */
-const PINNED_SHORTCUTS_MIN_HEIGHT = 740;
-
 export function WearerHome() {
   const state = usePatchState();
   const { patch, recentBoluses, basalEvents } = state;
   const { stop } = selectBasalStatus(state, useNowMs());
   const banner = useHomeBanner();
   const hasWarning = useStore(useWearer().alarms.state, ({ warnings }) => warnings.length > 0);
-  const isTall = useWindowDimensions().height >= PINNED_SHORTCUTS_MIN_HEIGHT;
-  const areShortcutsPinned = !useIsLargeText() && isTall;
+  const areShortcutsPinned = useHasRoomForFooter();
   const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;
   const isUnconfirmed = state.pendingCommand?.status === 'unconfirmed';
   // The banner and the patch card already report these two.

@@ -1,3 +1,4 @@
+import { createManualReading } from '../../lib/records/manualReading';
 import {
   formatGlucose,
   formatGlucoseValue,
@@ -25,15 +26,7 @@ export function GlucoseForm({ stored, settings }: LoadedEntry<'glucose_readings'
       }
       buildEntry={({ id, amount, at }) => ({
         table: 'glucose_readings',
-        payload: {
-          id,
-          valueMgdl: amount,
-          takenAt: at,
-          source: 'manual',
-          deviceId: null,
-          meterLimit: null,
-          isTimeEstimated: false,
-        },
+        payload: createManualReading(id, amount, at),
       })}
       describeAmount={(valueMgdl) => formatGlucose(valueMgdl, unit)}
     />

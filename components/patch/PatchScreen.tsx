@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Device } from '../../lib/api/types';
-import { getActivatedAtMs, getExpiresAtMs, selectBasalStatus } from '../../lib/patch/selectors';
+import {
+  getActivatedAtMs,
+  getExpiresAtMs,
+  hasPatchStopped,
+  selectBasalStatus,
+} from '../../lib/patch/selectors';
 import { spacing } from '../../lib/theme/metrics';
 import { formatDate, formatRecentTime, formatTime } from '../../lib/units/dateFormat';
 import { formatAge, MINUTE_MS } from '../../lib/units/time';
@@ -23,7 +28,7 @@ import { InjectionOptions } from './InjectionOptions';
 import { NoPatchCard } from './NoPatchCard';
 import { describeConnectionLoss, describePatchEnd } from './patchBanners';
 import { PatchGauges } from './PatchGauges';
-import { describePatchStatus, getLastStatusAt, hasPatchEnded } from './patchText';
+import { describePatchStatus, getLastStatusAt } from './patchText';
 import { PatchTimeBanner, usePatchTimeOffsetMin } from './PatchTimeBanner';
 import { RemovePatchDialog } from './RemovePatchDialog';
 import { UnconfirmedCommandBanner } from './UnconfirmedCommandBanner';
@@ -66,7 +71,7 @@ function PairedPatch({ patch }: { patch: Device }) {
         <Button
           label="Replace patch"
           icon="swap-horizontal"
-          variant={hasPatchEnded(patch) ? 'primary' : 'secondary'}
+          variant={hasPatchStopped(patch) ? 'primary' : 'secondary'}
           onPress={() => setDialog('replace')}
         />
       )}
@@ -88,7 +93,7 @@ function PairedPatch({ patch }: { patch: Device }) {
         <Divider />
         <PatchGauges patch={patch} />
       </Card>
-      {hasPatchEnded(patch) && <InjectionOptions />}
+      {hasPatchStopped(patch) && <InjectionOptions />}
       <Card>
         <LabelledValue label="Last heard" value={formatAge(getLastStatusAt(patch), nowMs)} />
         <LabelledValue

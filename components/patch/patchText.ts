@@ -24,11 +24,6 @@ export function getLastStatusAt(patch: Device): string {
   return patch.lastSeenAt ?? patch.pairedAt;
 }
 
-/** Whether the patch has stopped permanently and must be replaced. */
-export function hasPatchEnded({ state }: Device): boolean {
-  return state === 'occluded' || state === 'expired' || state === 'empty';
-}
-
 /** "Active" needs a connection and a recent status; every other state holds without them. */
 export function describePatchStatus(
   patch: Device,

@@ -4,7 +4,8 @@ import { DOSE_STEP_U, fromMilliunits, toMilliunits } from '../units/insulin';
 import { HOUR_MS, MINUTE_MS } from '../units/time';
 
 const RECENT_READING_AGE_MS = HOUR_MS;
-const PREFILL_READING_AGE_MS = 10 * MINUTE_MS;
+/** An older value, typed or measured, gives no correction. */
+export const MAX_GLUCOSE_AGE_MS = 10 * MINUTE_MS;
 /** Keeps a sum such as 4.299999999999999 from losing a whole step. */
 const STEP_TOLERANCE = 1e-9;
 
@@ -50,7 +51,7 @@ export function getRecentReading<Reading extends TimedReading>(
 /** Whether the bolus form may prefill its glucose field from `reading`. */
 export function canPrefillGlucose(reading: TimedReading, nowMs: number): boolean {
   const ageMs = Math.abs(nowMs - Date.parse(reading.takenAt));
-  return !reading.meterLimit && !reading.isTimeEstimated && ageMs <= PREFILL_READING_AGE_MS;
+  return !reading.meterLimit && !reading.isTimeEstimated && ageMs <= MAX_GLUCOSE_AGE_MS;
 }
 
 function refuseSuggestion(reason: NoSuggestionReason): BolusSuggestion {
