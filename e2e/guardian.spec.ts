@@ -137,7 +137,7 @@ test('a low shows the carbs since, and a recovery reading unpins it', async ({
   await wearer.page.getByRole('button', { name: 'Acknowledge and log carbs' }).click();
   await wearer.page.getByRole('textbox', { name: /^Carbs/ }).fill('15');
   await wearer.page.getByRole('button', { name: 'Save' }).click();
-  await expect(dangerCard).toContainText(/Mia acknowledged at .*\sCarbs: 15 g/);
+  await expect(dangerCard).toContainText(/Mia acknowledged at .*\sCarbs: 15\sg/);
 
   await wearer.simulator.takeReading(96);
 

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../lib/theme/colors';
 import { radius, spacing } from '../../lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
+import { preventLineBreaks } from './lineBreaks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useTextScale';
 
 interface BannerProps {
   tone: Tone;
@@ -20,6 +22,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, action, children }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const style = [styles.banner, { backgroundColor: useColors()[`${tone}Tint`] }];
   const content = (
     <>
@@ -34,7 +37,7 @@ export function Banner({ tone, icon, title, message, action, children }: BannerP
             {message && action ? ' ' : null}
             {action && (
               <Text variant="caption" weight="bold" color={tone} style={styles.action}>
-                {action.label}
+                {isLargeText ? action.label : preventLineBreaks(action.label)}
               </Text>
             )}
           </Text>

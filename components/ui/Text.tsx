@@ -1,7 +1,9 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
 import { fontFamilies, type TextVariant } from '../../lib/theme/metrics';
+import { preventUnitBreaks } from './lineBreaks';
 import { useColors } from './useColors';
 import { useFontMetrics } from './useTextScale';
 
@@ -24,6 +26,7 @@ export function Text({
   align,
   maxScale,
   style,
+  children,
   ...props
 }: TextProps) {
   const colors = useColors();
@@ -43,6 +46,10 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? preventUnitBreaks(child) : child,
+      )}
+    </NativeText>
   );
 }
