@@ -46,12 +46,14 @@ function WarningNotice({ alarm, group }: { alarm: Alarm; group: Alarm[] }) {
           {earlierText}. {getAlarmAdvice(alarm).action}
         </Text>
       </View>
-      <IconButton
-        icon="close"
-        label={`Dismiss warning: ${title}`}
-        color="warning"
-        onPress={() => dismissal.mutate()}
-      />
+      <View style={styles.dismissal}>
+        <IconButton
+          icon="close"
+          label={`Dismiss warning: ${title}`}
+          color="warning"
+          onPress={() => dismissal.mutate()}
+        />
+      </View>
     </View>
   );
 }
@@ -73,10 +75,11 @@ export function WarningNotices({ hiddenTypes }: WarningNoticesProps) {
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.field,
   },
+  dismissal: { marginTop: -spacing.sm },
   texts: { flex: 1, gap: 2, marginLeft: spacing.sm },
 });

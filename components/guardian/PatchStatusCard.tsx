@@ -11,7 +11,7 @@ import { formatAge } from '../../lib/units/time';
 import { useNowMs } from '../hooks/useNowMs';
 import { Badge } from '../ui/Badge';
 import { Card, CardHeader, Divider } from '../ui/Card';
-import { LabelledValue, Metric, MetricRow } from '../ui/Figures';
+import { LabelledValue, Metric, MetricPair, MetricRow } from '../ui/Figures';
 import { Text } from '../ui/Text';
 
 interface PatchStatusCardProps {
@@ -63,24 +63,30 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
         )}
       </CardHeader>
       <MetricRow>
-        <Metric
-          label="On board"
-          value={formatNumber(onBoardU)}
-          unit="U"
-          color={isOnBoardStale ? 'secondary' : 'text'}
-        />
-        {patch && <Metric label="Basal" value={formatRateValue(rateUh)} unit="U/h" color={color} />}
-        {patch && patch.reservoirU !== null && (
+        <MetricPair>
           <Metric
-            label="Reservoir"
-            value={formatReservoir(patch.reservoirU).replace(' U', '')}
+            label="On board"
+            value={formatNumber(onBoardU)}
             unit="U"
-            color={color}
+            color={isOnBoardStale ? 'secondary' : 'text'}
           />
-        )}
-        {patch && patch.batteryPct !== null && (
-          <Metric label="Battery" value={formatNumber(patch.batteryPct)} unit="%" color={color} />
-        )}
+          {patch && (
+            <Metric label="Basal" value={formatRateValue(rateUh)} unit="U/h" color={color} />
+          )}
+        </MetricPair>
+        <MetricPair>
+          {patch && patch.reservoirU !== null && (
+            <Metric
+              label="Reservoir"
+              value={formatReservoir(patch.reservoirU).replace(' U', '')}
+              unit="U"
+              color={color}
+            />
+          )}
+          {patch && patch.batteryPct !== null && (
+            <Metric label="Battery" value={formatNumber(patch.batteryPct)} unit="%" color={color} />
+          )}
+        </MetricPair>
       </MetricRow>
       <Divider />
       <View style={styles.details}>

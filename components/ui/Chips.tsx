@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
+import { useIsLargeText } from './useTextScale';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -32,6 +33,8 @@ export function Chips<Value extends string | number>({
   isScrollable = false,
 }: ChipsProps<Value>) {
   const colors = useColors();
+  // Four chips would otherwise wrap as three and one.
+  const hasTwoColumns = useIsLargeText() && !isScrollable && options.length === 4;
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isScrollable && styles.wrap]}>
       {options.map((option) => {
@@ -47,6 +50,7 @@ export function Chips<Value extends string | number>({
             style={[
               styles.chip,
               isScrollable ? styles.scrollingChip : styles.growingChip,
+              hasTwoColumns && styles.halfWidthChip,
               {
                 backgroundColor: isSelected ? colors.brand : colors.card,
                 borderColor: isSelected ? colors.brand : colors.outline,
@@ -89,7 +93,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
-  growingChip: { flexGrow: 1, paddingHorizontal: 8 },
+  growingChip: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  halfWidthChip: { flexBasis: '40%' },
   scrollingChip: { paddingHorizontal: spacing.md },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
   scrollContent: { paddingHorizontal: spacing.md },

@@ -26,6 +26,8 @@ interface LabelledValueProps {
   color?: ColorName;
 }
 
+const METRIC_WIDTH = 68;
+
 const UNIT_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
   heading: 'body',
   display: 'body',
@@ -77,6 +79,11 @@ export function MetricRow({ children }: { children: ReactNode }) {
   return <View style={styles.metricRow}>{children}</View>;
 }
 
+/** Two `Metric`s of a `MetricRow` that wrap together, so that four never wrap as three and one. */
+export function MetricPair({ children }: { children: ReactNode }) {
+  return <View style={[styles.metricRow, styles.metricPair]}>{children}</View>;
+}
+
 /** A label on the left and its bold value on the right. */
 export function LabelledValue({ label, value, color }: LabelledValueProps) {
   return (
@@ -93,9 +100,10 @@ export function LabelledValue({ label, value, color }: LabelledValueProps) {
 
 const styles = StyleSheet.create({
   quantity: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap' },
-  metric: { flexGrow: 1, flexBasis: 68, gap: spacing.xs },
+  metric: { flexGrow: 1, flexBasis: METRIC_WIDTH, gap: spacing.xs },
   wideMetric: { flexBasis: 140 },
   metricRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  metricPair: { flexGrow: 1, flexBasis: 2 * METRIC_WIDTH + spacing.sm },
   labelledValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',

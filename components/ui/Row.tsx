@@ -44,7 +44,7 @@ export function Row({
     );
   const content = (
     <>
-      {leading}
+      {leading ? <View style={isLargeText && styles.topAligned}>{leading}</View> : null}
       <View style={styles.texts}>
         <Text weight="bold">{title}</Text>
         {detail ? (
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: 10,
   },
+  topAligned: { alignSelf: 'flex-start' },
   texts: { flex: 1 },
   stacked: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -25,6 +25,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
 }
 
+const CONTENT_BOTTOM_PADDING = spacing.md;
+
 export function Screen({
   title,
   header,
@@ -39,6 +41,14 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : Math.max(insets.bottom, spacing.xs);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing =
+    viewportHeight > 0 && contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
+  const footerStyle = [
+    styles.footer,
+    isOverflowing && [styles.dividedFooter, { borderColor: colors.divider }],
+  ];
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: bottomInset }]}>
@@ -52,13 +62,15 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             refreshControl={refreshControl}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         ) : (
           children
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={footerStyle}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -71,7 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   footer: {
     gap: spacing.sm,
@@ -79,4 +91,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  dividedFooter: { borderTopWidth: 1, paddingTop: spacing.sm },
 });

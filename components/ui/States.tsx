@@ -51,7 +51,7 @@ export function MessageCard({
         {title}
       </Text>
       {message ? (
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -93,5 +93,6 @@ export function QueryContent<Data>({
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   illustration: { alignItems: 'center', marginVertical: spacing.xs },
+  message: { marginBottom: spacing.xs },
   loading: { flexGrow: 1, minHeight: 160, alignItems: 'center', justifyContent: 'center' },
 });
