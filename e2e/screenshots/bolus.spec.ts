@@ -103,7 +103,7 @@ test('Bolus that is cancelled', async ({ wearer }) => {
   await getHeading(page, 'Delivering bolus').waitFor();
   await simulator.advanceClock(90 * SECOND_MS);
   await simulator.setPatchInRange(false);
-  await capture('finishes the bolus by itself', 'delivering-out-of-reach');
+  await capture('a bolus finishes by itself', 'delivering-out-of-reach');
   await getButton(page, 'Cancel bolus').click();
   await capture('Not stopped yet', 'cancelling');
   await simulator.setPatchInRange(true);
