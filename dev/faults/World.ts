@@ -16,6 +16,11 @@ const UPLOADED_TABLES: RecordTable[] = [
   'basal_events',
 ];
 
+export interface CommandRequest {
+  cmd: string;
+  hasRequestedValues(command: Frame): boolean;
+}
+
 export interface StopRequest {
   description: string;
   hasTakenEffect(): boolean;
@@ -37,8 +42,9 @@ export class World {
   hasClockChanged = false;
   /** The units of each bolus that the wearer confirmed, by id. */
   readonly confirmedBolusUnits = new Map<string, number>();
-  /** The `cmd` of each basal command that the wearer asked for and the app has not yet sent or refused. */
-  readonly requestedCommands = new Set<{ cmd: string }>();
+  /** The basal commands that the wearer asked for and the app has not yet sent or refused. */
+  readonly requestedCommands = new Set<CommandRequest>();
+  readonly injections: { units: number; elapsedMs: number }[] = [];
   readonly unconfirmedBolusIds = new Set<string>();
   stopRequests: StopRequest[] = [];
   /** Called with each command that the app writes, before any fault affects it. */

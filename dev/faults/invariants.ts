@@ -1,31 +1,36 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type { Bolus } from '../../lib/api/types';
 import { buildBasalTimeline, sumBasalUnits } from '../../lib/dosing/basalTimeline';
 import { checkBolusAvailability } from '../../lib/dosing/commandChecks';
-import { getCountedUnits } from '../../lib/dosing/insulinOnBoard';
 import { selectInsulinOnBoard } from '../../lib/patch/selectors';
 import type { PatchState } from '../../lib/patch/types';
-import type { Frame } from '../fakes/patch/PumpModel';
+import type { BolusDelivery, Frame } from '../fakes/patch/PumpModel';
 import type { AppProcess } from './SimulatedPhone';
 import type { World } from './World';
 
 const INSULIN_COMMANDS = ['bolus', 'temp_basal', 'set_basal', 'resume'];
+const WEARER_STOP_REASONS: unknown[] = ['cancelled', 'suspended', 'deactivated'];
 const INSULIN_ACTION_SEC = 4 * 3600;
 /** A status can be this old when it arrives, which shifts one patch's clock against the next. */
 const TIME_TOLERANCE_SEC = 6;
 /** The patch's hours can start a few seconds late, since `patchTime` comes from a status. */
 const BASAL_TOLERANCE_U = 0.02;
 
-/** Invariants 1 and 5, on the wire: each command that adds insulin was asked for and is sent once. */
+/** Invariants 1 and 5, on the wire: a command that adds insulin is sent once, as confirmed. */
 export function watchCommands(world: World): void {
   const sentIds = new Set<unknown>();
-  world.onCommand = ({ cmd, id }: Frame) => {
+  world.onCommand = (command: Frame) => {
+    const { cmd, id, units } = command;
     if (!INSULIN_COMMANDS.includes(String(cmd))) return;
     if (sentIds.has(id)) return world.reportViolation(1, `${cmd} ${id} was resent`);
     sentIds.add(id);
-    if (cmd === 'bolus' && world.confirmedBolusUnits.has(String(id))) return;
-    const request = [...world.requestedCommands].find((requested) => requested.cmd === cmd);
+    if (cmd === 'bolus' && world.confirmedBolusUnits.get(String(id)) === units) return;
+    const request = [...world.requestedCommands].find(
+      (requested) => requested.cmd === cmd && requested.hasRequestedValues(command),
+    );
     if (request) world.requestedCommands.delete(request);
-    else world.reportViolation(5, `${cmd} ${id} was sent without a confirmation`);
+    else world.reportViolation(5, `${cmd} ${id} has no confirmation with its values`);
   };
 }
 
@@ -43,15 +48,21 @@ export function checkDeliveries(world: World): void {
   }
 }
 
+function calculateRemainingUnits(units: number, ageSec: number): number {
+  return units * Math.max(0, 1 - (ageSec + TIME_TOLERANCE_SEC) / INSULIN_ACTION_SEC);
+}
+
 /** Invariant 3. */
 export function checkInsulinOnBoard(world: World, state: PatchState): void {
   if (checkBolusAvailability(state)) return;
   let trueU = 0;
   for (const { boluses, uptimeSec } of world.patches.map((patch) => patch.inspect())) {
     for (const { startSec, deliveredMilliunits } of boluses) {
-      const elapsedSec = uptimeSec - startSec + TIME_TOLERANCE_SEC;
-      trueU += (deliveredMilliunits / 1000) * Math.max(0, 1 - elapsedSec / INSULIN_ACTION_SEC);
+      trueU += calculateRemainingUnits(deliveredMilliunits / 1000, uptimeSec - startSec);
     }
+  }
+  for (const { units, elapsedMs } of world.injections) {
+    trueU += calculateRemainingUnits(units, (world.clock.getElapsedMs() - elapsedMs) / 1000);
   }
   const shownU = selectInsulinOnBoard(state, world.clock.getTimeMs());
   if (shownU < trueU) world.reportViolation(3, `${shownU} U on board is below the true ${trueU} U`);
@@ -75,27 +86,38 @@ export function checkController(world: World, firstIndex: number): void {
   }
 }
 
+function getExpectedOutcome(bolus: BolusDelivery, endEvent: Frame | undefined): Partial<Bolus> {
+  if (!endEvent) return { state: 'delivering', hasInvalidReport: false };
+  const requestedU = bolus.requestedMilliunits / 1000;
+  const deliveredU = bolus.deliveredMilliunits / 1000;
+  const hasInvalidReport = endEvent.units !== deliveredU;
+  if (hasInvalidReport || deliveredU === requestedU) {
+    return { state: 'completed', deliveredU: requestedU, hasInvalidReport };
+  }
+  const state = WEARER_STOP_REASONS.includes(endEvent.reason) ? 'cancelled' : 'failed';
+  return { state, deliveredU, hasInvalidReport };
+}
+
 function listBolusDifferences(world: World, records: Bolus[], activatedAtMs: number): string[] {
   const { boluses, events } = world.patch.inspect();
+  const hasNeverRun = ({ state, isUnconfirmed, deliveredU }: Bolus) =>
+    (state === 'failed' || state === 'cancelled') && !isUnconfirmed && deliveredU === 0;
   const differences = records
-    .filter((record) => getCountedUnits(record) > 0 && !boluses.some(({ id }) => id === record.id))
+    .filter((record) => !hasNeverRun(record) && !boluses.some(({ id }) => id === record.id))
     .map((record) => `bolus ${record.id} is counted but never ran`);
 
   for (const bolus of boluses) {
     const record = records.find(({ id }) => id === bolus.id);
-    const reportedU = events.find(({ evt, id }) => evt === 'delivered' && id === bolus.id)?.units;
-    const isReportFalse = bolus.isFinished && reportedU !== bolus.deliveredMilliunits / 1000;
-    const isCountedInFull = !bolus.isFinished || isReportFalse;
-    const expectedU =
-      (isCountedInFull ? bolus.requestedMilliunits : bolus.deliveredMilliunits) / 1000;
-    const isEqual =
-      record &&
-      !record.isUnconfirmed &&
-      getCountedUnits(record) === expectedU &&
-      record.hasInvalidReport === isReportFalse &&
-      (record.state === 'delivering') !== bolus.isFinished &&
-      Date.parse(record.startedAt) === activatedAtMs + bolus.startSec * 1000;
-    if (!isEqual) differences.push(`${JSON.stringify(record)} is not ${JSON.stringify(bolus)}`);
+    const endEvent = events.find(({ evt, id }) => evt === 'delivered' && id === bolus.id);
+    const expected = {
+      ...getExpectedOutcome(bolus, endEvent),
+      requestedU: bolus.requestedMilliunits / 1000,
+      isUnconfirmed: false,
+      startedAt: new Date(activatedAtMs + bolus.startSec * 1000).toISOString(),
+    };
+    if (!isDeepEqual(record, { ...record, ...expected })) {
+      differences.push(`${JSON.stringify(record)} is not ${JSON.stringify(expected)}`);
+    }
   }
   return differences;
 }

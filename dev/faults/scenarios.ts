@@ -1,5 +1,6 @@
+import { createInjection } from '../../lib/services/manualEntries';
 import { restoreRecords } from '../../lib/sync/restoreRecords';
-import { SECOND_MS } from '../../lib/units/time';
+import { SECOND_MS, toIsoTime } from '../../lib/units/time';
 import { checkController, checkRecords, checkStops } from './invariants';
 import type { AppProcess } from './SimulatedPhone';
 import { activateNewProgram, deliverBolus, suspend } from './wearerActions';
@@ -71,10 +72,30 @@ export async function uploadRecords(world: World): Promise<void> {
   await world.uploadRecords(await world.openApp());
 }
 
+export async function logInjection(world: World): Promise<void> {
+  // Only a status can reveal a change of the phone's clock.
+  if (world.hasClockChanged) await recoverAndCompare(world);
+  const { clock, injections, random } = world;
+  world.phone.cancelPlannedKill();
+  const app = await world.openApp();
+  const units = random.drawInteger(1, 6);
+  const injection = createInjection(
+    `injection-${injections.length}`,
+    units,
+    toIsoTime(clock.getTimeMs()),
+  );
+  await app.records.transact((transaction) => transaction.saveRecord('boluses', injection));
+  await clock.advance(0);
+  injections.push({ units, elapsedMs: clock.getElapsedMs() });
+  world.tally.add('injection logged');
+  // No patch's log holds it, so a second phone needs its record.
+  await world.uploadRecords(app);
+}
+
 /** The second phone restores the last upload, which may be out of date. The first keeps trying. */
 export async function takeOver(world: World): Promise<void> {
-  // Only the first phone knows how far its clock had moved from an earlier patch's.
-  if (world.hasClockChanged && world.patches.length > 1) return;
+  // Only the first phone knows how far its clock had moved since earlier patches and injections.
+  if (world.hasClockChanged && (world.patches.length > 1 || world.injections.length > 0)) return;
   const oldPhone = world.phone;
   world.addPhone();
   const app = await world.clearFaults();

@@ -45,6 +45,7 @@ const WEIGHTED_ACTIONS: [Action, number][] = [
   [faults.leaveForDays, 1],
   [scenarios.recoverAndCompare, 5],
   [scenarios.replacePatch, 3],
+  [scenarios.logInjection, 2],
   [scenarios.uploadRecords, 3],
   [scenarios.takeOver, 2],
 ];
@@ -70,7 +71,7 @@ function listBolusOutcomes(bolus: Bolus, wasUnconfirmed: boolean): TallyName[] {
 
 async function countOutcomes(world: World, { records }: AppProcess): Promise<void> {
   const { tally, unconfirmedBolusIds } = world;
-  for (const bolus of await records.listRecords('boluses')) {
+  for (const bolus of await records.listRecords('boluses', { where: { source: 'patch' } })) {
     listBolusOutcomes(bolus, unconfirmedBolusIds.has(bolus.id)).forEach((name) => tally.add(name));
   }
   for (const { state } of await records.listRecords('temp_basals')) {

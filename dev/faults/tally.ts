@@ -36,6 +36,7 @@ export const OUTCOME_NAMES = [
   'unconfirmed bolus had run',
   'unconfirmed bolus had not run',
   'unconfirmed bolus left on a removed patch',
+  'injection logged',
   'basal command accepted',
   'basal command rejected',
   'basal command unconfirmed',

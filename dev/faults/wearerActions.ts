@@ -1,12 +1,22 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type { BasalSegment } from '../../lib/api/types';
 import type { CommandResult } from '../../lib/patch/types';
+import type { Frame } from '../fakes/patch/PumpModel';
 import type { AppProcess } from './SimulatedPhone';
 import type { World } from './World';
 
 // No action is awaited: the next fault may kill the app in the middle of it.
 
-function trackRequest(world: World, cmd: string, result: Promise<CommandResult>) {
-  const request = { cmd };
+function trackRequest(
+  world: World,
+  cmd: string,
+  result: Promise<CommandResult>,
+  getValues: () => Frame = () => ({}),
+) {
+  const hasRequestedValues = (command: Frame) =>
+    isDeepEqual(command, { ...command, ...getValues() });
+  const request = { cmd, hasRequestedValues };
   world.requestedCommands.add(request);
   void result.then(({ outcome }) => {
     if (outcome === 'rejected') world.requestedCommands.delete(request);
@@ -52,30 +62,38 @@ export function startTempBasal(world: World, { service }: AppProcess): void {
     percent: random.drawInteger(0, 20) * 10,
     durationMin: random.drawInteger(1, 3) * 30,
   };
-  trackRequest(world, 'temp_basal', service.startTempBasal(request, service.createConfirmation()));
+  trackRequest(
+    world,
+    'temp_basal',
+    service.startTempBasal(request, service.createConfirmation()),
+    () => ({ percent: request.percent, minutes: request.durationMin }),
+  );
 }
 
 export function activateNewProgram(world: World, { service }: AppProcess): void {
-  const saved = service.saveProgram({ name: 'Weekday', segments: drawSegments(world) });
+  const segments = drawSegments(world);
+  const saved = service.saveProgram({ name: 'Weekday', segments });
   trackRequest(
     world,
     'set_basal',
     saved.then(({ programId }) => service.activateProgram(programId)),
+    () => ({ segments }),
   );
 }
 
 export function editActiveProgram(world: World, { service }: AppProcess): void {
   const program = service.state.getState().programs.find(({ active }) => active);
   if (!program) return;
-  trackRequest(
-    world,
-    'set_basal',
-    service.saveProgram({ ...program, segments: drawSegments(world) }),
-  );
+  const segments = drawSegments(world);
+  trackRequest(world, 'set_basal', service.saveProgram({ ...program, segments }), () => ({
+    segments,
+  }));
 }
 
 export function updatePatchTime(world: World, { service }: AppProcess): void {
-  trackRequest(world, 'set_basal', service.updatePatchTime());
+  trackRequest(world, 'set_basal', service.updatePatchTime(), () => ({
+    segments: world.patch.inspect().program?.segments,
+  }));
 }
 
 export function resume(world: World, { service }: AppProcess): void {

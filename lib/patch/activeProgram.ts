@@ -20,7 +20,7 @@ export async function saveActiveProgram(
   if (program) await transaction.saveRecord('basal_programs', { ...program, active: true });
 }
 
-/** After a replay, activates the program that the patch runs, and creates it if it is unknown. */
+/** With the log read, activates the program that the patch runs, and creates it if it is unknown. */
 export function adoptPatchProgram(transaction: RecordTransaction, model: PairedModel) {
   const { device, session } = model.paired;
   const patchEvents = model.basalEvents.filter((event) => event.deviceId === device.id);

@@ -118,6 +118,17 @@ describe('a temporary basal', () => {
     ]);
   });
 
+  it('is not resent under the confirmation that the patch refused', async () => {
+    const phone = await startActivePhone();
+    const commands = phone.recordCommands('temp_basal');
+    const confirmation = phone.service.createConfirmation();
+    const request = { percent: 150, durationMin: 60 };
+    phone.patch.rejectNextCommand();
+    await phone.settle(phone.service.startTempBasal(request, confirmation));
+    await phone.settle(phone.service.startTempBasal(request, confirmation));
+    expect(commands).toHaveLength(1);
+  });
+
   it('replaces the running one', async () => {
     const phone = await startActivePhone();
     await phone.startTempBasal(50, 60);

@@ -116,6 +116,19 @@ describe('a bolus', () => {
     expect(commands).toHaveLength(1);
   });
 
+  it('is resolved when storage fails at its ack timeout', async () => {
+    const phone = await startActivePhone();
+    phone.patch.dropNextCommand();
+    await phone.deliverBolus(4);
+    const transact = jest
+      .spyOn(phone.records, 'transact')
+      .mockRejectedValue(new Error('disk full'));
+    await phone.clock.advance(11_000);
+    transact.mockRestore();
+    await phone.clock.advance(MINUTE_MS);
+    expect(await phone.listBoluses()).toMatchObject([{ stopReason: 'not_received' }]);
+  });
+
   it('B2: has one full record when a status overtakes `delivered` and that arrives twice', async () => {
     const phone = await startActivePhone();
     let deliveredCount = 0;

@@ -7,6 +7,7 @@ import {
   type Block,
 } from '../dosing/commandChecks';
 import type { TempBasalRequest } from '../dosing/tempBasal';
+import { createManualReading } from '../records/manualReading';
 import { deriveRecordId } from '../records/recordIds';
 import { toIsoTime } from '../units/time';
 import { createPendingBolus } from './bolusTransitions';
@@ -15,11 +16,13 @@ import { getPatchTimeMs } from './patchModel';
 import type { BolusRequest, Confirmation } from './types';
 
 async function checkConfirmation(
-  { transaction, nowMs }: SendContext,
+  { transaction, paired, nowMs }: SendContext,
   table: 'boluses' | 'temp_basals',
   { id, openedAtMs, expiresAtMs }: Confirmation,
 ): Promise<Block | null> {
-  if (await transaction.getRecord(table, id)) return createBlock('confirmationUsed');
+  // A temporary basal that never ran has no record.
+  const hasFailed = paired.session.failure?.id === id;
+  if (hasFailed || (await transaction.getRecord(table, id))) return createBlock('confirmationUsed');
   // A clock that was set back hides the confirmation's age.
   const isCurrent = Math.abs(nowMs - openedAtMs) < expiresAtMs - openedAtMs;
   return isCurrent ? null : createBlock('confirmationExpired');
@@ -47,15 +50,7 @@ async function saveBolusEntries({ transaction, nowMs }: SendContext, request: Bo
   if (glucoseMgdl !== null && isGlucoseTyped) {
     const id = deriveRecordId('bolus_glucose', firstAttemptId, glucoseMgdl);
     if (await transaction.getRecord('glucose_readings', id)) return;
-    const reading = {
-      id,
-      valueMgdl: glucoseMgdl,
-      source: 'manual',
-      takenAt: toIsoTime(nowMs),
-      deviceId: null,
-      meterLimit: null,
-      isTimeEstimated: false,
-    } as const;
+    const reading = createManualReading(id, glucoseMgdl, toIsoTime(nowMs));
     await saveGlucoseReading(transaction, reading, nowMs);
   }
 }

@@ -70,7 +70,8 @@ async function applyStatus(
   await updateLocalState(transaction, {
     session: { ...session, uptimeSec: status.uptimeSec, hasReplayedLog },
   });
-  if (isComplete && !session.hasReplayedLog) await adoptPatchProgram(transaction, model);
+  // A restore that ends after the first replay can bring back an outdated active program.
+  if (isComplete) await adoptPatchProgram(transaction, model);
   return isComplete ? 'complete' : 'incomplete';
 }
 

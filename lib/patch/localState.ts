@@ -52,6 +52,10 @@ const localStateSchema = z.object({
   session: sessionSchema.nullable(),
   /** The last patches that this phone removed, each with how far the phone's clock led it. */
   removedPatches: z.array(z.object({ deviceId: z.string(), phoneClockLeadMs: z.number() })),
+  /** The recent injections. `startedAt` plus `offsetMs` is on the paired or next patch's clock. */
+  injectionTimes: z
+    .array(z.object({ id: z.string(), startedAt: z.string(), offsetMs: z.number() }))
+    .default([]),
   isUsingInjections: z.boolean(),
 });
 
@@ -64,7 +68,8 @@ export type LocalState = z.infer<typeof localStateSchema>;
 
 export async function readLocalState(reader: RecordReader): Promise<LocalState> {
   const stored = await reader.getLocalState(LOCAL_STATE_KEY);
-  if (stored === null) return { session: null, removedPatches: [], isUsingInjections: false };
+  if (stored === null)
+    return { session: null, removedPatches: [], injectionTimes: [], isUsingInjections: false };
   return localStateSchema.parse(stored);
 }
 

@@ -184,6 +184,24 @@ describe('a new phone', () => {
     expect(phone.getBasalStatus().rateUh).toBe(0.8);
   });
 
+  it('deactivates an outdated program that is restored after the replay', async () => {
+    const phone = await (await startActivePhone()).startNewPhone();
+    await phone.pair();
+    const outdatedProgram = {
+      id: '00000000-0000-4000-8000-000000000000',
+      name: 'Earlier',
+      segments: [{ startHour: 0, rateUh: 2 }],
+      active: true,
+    };
+    await phone.records.transact((transaction) =>
+      transaction.saveRecord('basal_programs', outdatedProgram),
+    );
+    await phone.settle(phone.service.checkStatus());
+    expect(phone.getState().programs.filter(({ active }) => active)).toMatchObject([
+      { segments: FLAT_SEGMENTS },
+    ]);
+  });
+
   it('offers no bolus until the whole log is replayed', async () => {
     const oldPhone = await startActivePhone();
     await oldPhone.deliverBolus(0.1);

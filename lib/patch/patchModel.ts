@@ -56,6 +56,10 @@ export function getPhoneClockLeadMs(
   return removedPatches.find((patch) => patch.deviceId === deviceId)?.phoneClockLeadMs ?? 0;
 }
 
+export function findInjectionTime({ injectionTimes }: PatchModel, { id, startedAt }: Bolus) {
+  return injectionTimes.find((time) => time.id === id && time.startedAt === startedAt);
+}
+
 export function findActiveBolus({ paired, boluses }: PatchModel): Bolus | null {
   if (!paired) return null;
   const patchBoluses = boluses.filter((bolus) => bolus.deviceId === paired.device.id);
@@ -79,7 +83,8 @@ async function readDevice(reader: RecordReader, deviceId: string): Promise<Devic
 }
 
 export async function readPatchModel(reader: RecordReader, nowMs: number): Promise<PatchModel> {
-  const { session, removedPatches, isUsingInjections } = await readLocalState(reader);
+  const { session, removedPatches, injectionTimes, isUsingInjections } =
+    await readLocalState(reader);
   const paired = session && { session, device: await readDevice(reader, session.deviceId) };
 
   let basalEvents = paired ? await listBasalEvents(reader, paired.device) : [];
@@ -89,11 +94,16 @@ export async function readPatchModel(reader: RecordReader, nowMs: number): Promi
   }
 
   const earliestNowMs = Math.min(nowMs, paired ? getActivatedAtMs(paired.device) : nowMs);
-  const maxLeadMs = Math.max(0, ...removedPatches.map((patch) => patch.phoneClockLeadMs));
+  const maxLeadMs = Math.max(
+    0,
+    ...removedPatches.map((patch) => patch.phoneClockLeadMs),
+    ...injectionTimes.map((time) => time.offsetMs),
+  );
   const startMs = earliestNowMs - maxLeadMs - MAX_INSULIN_ACTION_MS;
   return {
     paired,
     removedPatches,
+    injectionTimes,
     isUsingInjections,
     basalEvents,
     boluses: await reader.listRecords('boluses', { startMs }),
@@ -105,10 +115,12 @@ export async function readPatchModel(reader: RecordReader, nowMs: number): Promi
 
 /**
  * The next patch takes its time from the phone. If the phone's clock had moved ahead of a removed
- * patch, that patch's boluses move with it, or they would seem older than they are.
+ * patch, that patch's boluses move with it, or they would seem older than they are. Injections
+ * move likewise.
  */
 function alignBolusTime(bolus: Bolus, model: PatchModel): Bolus {
-  const leadMs = getPhoneClockLeadMs(model, bolus.deviceId);
+  const leadMs =
+    findInjectionTime(model, bolus)?.offsetMs ?? getPhoneClockLeadMs(model, bolus.deviceId);
   if (bolus.deviceId === model.paired?.device.id || leadMs <= 0) return bolus;
   return { ...bolus, startedAt: toIsoTime(Date.parse(bolus.startedAt) + leadMs) };
 }

@@ -96,5 +96,9 @@ export async function removePatch(
   await updateLocalState(transaction, {
     session: null,
     removedPatches: removedPatches.slice(-MAX_REMOVED_PATCH_COUNT),
+    injectionTimes: model.injectionTimes.map((time) => ({
+      ...time,
+      offsetMs: time.offsetMs + leadMs,
+    })),
   });
 }

@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordTable } from '../api/types';
+import { ACK_TIMEOUT_MS } from '../dosing/limits';
 import type { PlatformAdapters } from '../platform/types';
 import type { RecordStore, RecordTransaction } from '../records/types';
 import { saveUnconfirmed } from './commandOutcomes';
+import { saveInjectionTimes } from './injectionTimes';
 import { getDeadlineTimeMs, planAlarms, saveDueAlarms, type PlannedAlarm } from './patchAlarms';
 import { deriveStoredState, readPatchModel, type PatchModel } from './patchModel';
 import type { PatchState } from './types';
@@ -30,6 +32,16 @@ export interface PatchStore {
   /** Resolves to true as soon as `predicate` holds, or to false after `timeoutMs`. */
   waitUntil(predicate: (state: PatchState) => boolean, timeoutMs: number): Promise<boolean>;
   stop(): void;
+}
+
+/** Returns the model. The ack timer alone can run late, or fail to store its result. */
+async function applyAckDeadline(transaction: RecordTransaction, nowMs: number) {
+  const model = await readPatchModel(transaction, nowMs);
+  const session = model.paired?.session;
+  if (session?.command?.status !== 'sent') return model;
+  if (nowMs - session.command.sentAtMs < ACK_TIMEOUT_MS) return model;
+  await saveUnconfirmed(transaction, session);
+  return readPatchModel(transaction, nowMs);
 }
 
 export async function openPatchStore(
@@ -67,7 +79,10 @@ export async function openPatchStore(
   }
 
   async function applyAlarmRules(transaction: RecordTransaction, nowMs: number) {
-    const nextModel = await readPatchModel(transaction, nowMs);
+    const nextModel = await saveInjectionTimes(
+      transaction,
+      await readPatchModel(transaction, nowMs),
+    );
     const timeMs = getDeadlineTimeMs(nextModel, state.getState().connection, nowMs);
     const alarms = planAlarms(nextModel, timeMs);
     const dueAlarms = alarms.filter(({ dueAtMs }) => dueAtMs <= timeMs);
@@ -81,7 +96,7 @@ export async function openPatchStore(
     const { result, nextModel, dueAlarms, nextDelayMs } = await records.transact(
       async (transaction) => {
         const nowMs = clock.getTimeMs();
-        const result = await task(transaction, await readPatchModel(transaction, nowMs), nowMs);
+        const result = await task(transaction, await applyAckDeadline(transaction, nowMs), nowMs);
         return { result, ...(await applyAlarmRules(transaction, nowMs)) };
       },
     );
