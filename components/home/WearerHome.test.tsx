@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
+import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { startPhone } from '../../dev/testing/patchHarness';
 import { getButton, renderWearer } from '../../dev/testing/renderWearer';
 
 function denyLocation(app) {
@@ -58,6 +60,23 @@ test('reports a lost connection, and an old status after 15 minutes', async () =
 
   await app.advanceClock(13 * MINUTE_MS);
   expect(screen.getByText('Old status')).toBeVisible();
+});
+
+test('says that sharing is paused after the login has ended, and still offers Bolus', async () => {
+  const app = await renderWearer();
+  app.server.endLogins(app.account.id);
+  await app.advanceClock(MINUTE_MS);
+  await app.press('Continue to Home');
+  expect(screen.getByText('Sharing is paused')).toBeVisible();
+  expect(getButton('Bolus')).toBeEnabled();
+});
+
+test('says when another phone has taken over the patch', async () => {
+  const app = await renderWearer();
+  const otherPhone = await startPhone(createFakeAdapters({ clock: app.adapters.clock }), app.patch);
+  await app.perform(() => otherPhone.pair());
+  await app.advanceClock(2 * MINUTE_MS);
+  expect(screen.getByText('Another phone controls your patch')).toBeVisible();
 });
 
 test('shows no basal rate for a blocked patch, and offers to log an injection', async () => {

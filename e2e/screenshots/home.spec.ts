@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../lib/units/time';
 import { createUser, linkGuardian, test } from '../support';
 import { getButton } from '../support/dosing';
@@ -92,4 +94,18 @@ test('Home while delivery has stopped', async ({ wearer }) => {
   await getButton(page, 'Back').click();
   await page.getByText('Patch removed').waitFor({ state: 'hidden' });
   await capture('No patch is paired', 'between-patches');
+});
+
+test('Home after another phone has taken over', async ({ wearer, openPhoneAs }) => {
+  const { page, simulator } = wearer;
+  const capture = createCapture(wearer, 'home');
+  await setUpWearer(wearer);
+  await openPhoneAs(wearer);
+  await simulator.advanceClock(MINUTE_MS);
+  await getButton(page, 'Continue to Home').click();
+  await capture('Sharing is paused', 'sharing-paused');
+
+  await simulator.importPatch({ ...(await simulator.exportPatch()), controllerId: randomUUID() });
+  await simulator.advanceClock(2 * MINUTE_MS);
+  await capture('Another phone controls your patch', 'taken-over');
 });
