@@ -1,6 +1,7 @@
 import type { RecordSet } from '../api/recordSet';
 import type { GlucoseUnit } from '../api/types';
 import { getPeriodDates, type Period } from '../stats/period';
+import { toSupportedTimeZone } from '../units/dateFormat';
 import { DEFAULT_SETTINGS } from '../units/defaultSettings';
 import type { DisplaySettings } from './recordDescription';
 
@@ -24,7 +25,7 @@ export function getDisplaySettings(
   unit: GlucoseUnit,
 ): DisplaySettings {
   const { lowAlert, highAlert, timeZone } = settings ?? DEFAULT_SETTINGS;
-  return { unit, lowAlert, highAlert, timeZone };
+  return { unit, lowAlert, highAlert, timeZone: toSupportedTimeZone(timeZone) };
 }
 
 /** "kindose-2026-12-28-to-2027-01-10.csv" */

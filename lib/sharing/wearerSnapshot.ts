@@ -1,5 +1,6 @@
 import { groupRecords, toTableRecords, type RecordSet } from '../api/recordSet';
 import type { Alert, Device, WearerStatus } from '../api/types';
+import { toSupportedTimeZone } from '../units/dateFormat';
 import { DEFAULT_SETTINGS } from '../units/defaultSettings';
 import { isStale } from '../units/time';
 
@@ -19,6 +20,7 @@ export type SilentDevice = { kind: 'phone' | 'patch'; lastHeardAt: string } | { 
 
 export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
   const records = groupRecords(toTableRecords(status.records));
+  const settings = records.settings ?? DEFAULT_SETTINGS;
   const patches = records.devices.filter(
     ({ kind, state }) => kind === 'patch' && state !== 'removed',
   );
@@ -28,7 +30,7 @@ export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
     lastSyncAt: status.lastSyncAt,
     alerts: status.alerts,
     records,
-    settings: records.settings ?? DEFAULT_SETTINGS,
+    settings: { ...settings, timeZone: toSupportedTimeZone(settings.timeZone) },
     patch: patches.at(-1) ?? null,
   };
 }

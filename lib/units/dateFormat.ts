@@ -31,6 +31,19 @@ export function formatDate(time: TimeInput, style: DateStyle, timeZone?: string)
   return formatter.format(new Date(time));
 }
 
+/**
+ * Returns `timeZone`, or this device's zone when its time zone database lacks that name. The
+ * wearer's phone can be newer than the device that reads their records.
+ */
+export function toSupportedTimeZone(timeZone: string): string {
+  try {
+    formatDate(0, 'time', timeZone);
+    return timeZone;
+  } catch {
+    return Intl.DateTimeFormat().resolvedOptions().timeZone;
+  }
+}
+
 export function formatTime(time: TimeInput, timeZone?: string): string {
   return formatDate(time, 'time', timeZone);
 }

@@ -1,4 +1,4 @@
-import { formatRelativeDay } from './dateFormat';
+import { formatRelativeDay, toSupportedTimeZone } from './dateFormat';
 import { formatAge, formatCountdown, HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
 
 const NOW_MS = Date.parse('2026-03-02T12:00:00Z');
@@ -24,4 +24,11 @@ test('names yesterday in the given time zone', () => {
 test('names yesterday just after a 23-hour day', () => {
   const nowMs = Date.parse('2026-03-09T04:30:00Z');
   expect(formatRelativeDay('2026-03-08T17:00:00Z', nowMs, 'America/New_York')).toBe('Yesterday');
+});
+
+test.each([
+  ['Asia/Tokyo', 'Asia/Tokyo'],
+  ['Europe/Unknown_City', 'UTC'],
+])('reads the time zone %s as %s on a device in UTC', (timeZone, expected) => {
+  expect(toSupportedTimeZone(timeZone)).toBe(expected);
 });
