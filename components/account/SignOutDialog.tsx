@@ -38,7 +38,7 @@ export function SignOutDialog({ onDismiss }: { onDismiss: () => void }) {
         <>
           <PairedPatchWarning
             patch={wearer.patch}
-            message="It keeps running. You can’t cancel a bolus or suspend insulin until you sign in again, which needs the internet."
+            message={`It keeps running. You can’t cancel a bolus or suspend insulin until you sign in again, which needs the internet${shouldErase ? ', and pair it again with its 6-digit code' : ''}.`}
           />
           <UnsyncedRecordsWarning sync={wearer.sync} isErased={shouldErase} />
           <Checkbox
