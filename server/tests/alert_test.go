@@ -74,6 +74,20 @@ func TestAlert_WarningIsPushedOnlyWhenItRisesToDanger(t *testing.T) {
 	require.Len(t, guardian.listPushes(), 1)
 }
 
+func TestAlert_AcknowledgedWarningRepeatsOnceItRisesToDanger(t *testing.T) {
+	server := startServer(t)
+	wearer, guardian := server.signUpFamily()
+	danger := newAlarm(api.AlarmTypeDeliveryFailed, "unconfirmed", server.getTime(0))
+	wearer.upload(danger.withFields(object{"severity": "warning", "ackAt": server.getTime(0)}))
+	server.advanceClock(2 * time.Hour)
+
+	wearer.upload(danger.revise(object{"raisedAt": server.getTime(0)}))
+	server.advanceClock(repeatInterval)
+
+	require.Len(t, guardian.listPushes(), 2)
+	require.Nil(t, guardian.listAlerts(wearer)[0].Alarm.AckAt)
+}
+
 func TestAlert_WearerSeesSentThenSeen(t *testing.T) {
 	_, wearer, guardian, alarm := startWithLow(t, "65")
 	require.Equal(t, api.AlertDeliveryStateSent, wearer.listAlerts(wearer)[0].Deliveries[0].State)

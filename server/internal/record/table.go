@@ -24,8 +24,9 @@ type table struct {
 	name string
 	// timeField places a record in a period. Without one, the record belongs to every period.
 	timeField string
-	// writeOnceField keeps its first non-null value through later versions.
+	// writeOnceField keeps its first non-null value through later versions, unless isReopened.
 	writeOnceField string
+	isReopened     func(stored, incoming object) bool
 	isDeletable    func(object) bool
 	validate       func(object) error
 }
@@ -39,7 +40,7 @@ var tables = []table{
 	{name: "boluses", timeField: "startedAt", isDeletable: hasValue("source", "injection"), validate: validateBolusAmounts},
 	{name: "carb_entries", timeField: "at", isDeletable: allowAny},
 	{name: "exercise_entries", timeField: "at", isDeletable: allowAny},
-	{name: TableAlarms, timeField: "raisedAt", writeOnceField: "ackAt"},
+	{name: TableAlarms, timeField: "raisedAt", writeOnceField: "ackAt", isReopened: isEscalation},
 	{name: TableGlucoseReadings, timeField: "takenAt", isDeletable: hasValue("source", "manual")},
 }
 
@@ -47,6 +48,11 @@ func allowAny(object) bool { return true }
 
 func hasValue(field string, expected any) func(object) bool {
 	return func(fields object) bool { return fields[field] == expected }
+}
+
+// isEscalation reports whether a warning has risen to a danger, which the wearer has yet to acknowledge.
+func isEscalation(stored, incoming object) bool {
+	return stored["severity"] == "warning" && incoming["severity"] == "danger"
 }
 
 func validateBolusAmounts(bolus object) error {

@@ -37,6 +37,7 @@ func (w *Writer) WriteBatch(tx *gorm.DB, wearerID uuid.UUID, batch *Batch, now t
 		if err != nil {
 			return nil, fmt.Errorf("read %s: %w", tableName, err)
 		}
+		hasStored := len(stored) > 0
 		changed, err := w.selectNewerRecords(batch, records, stored)
 		if err != nil {
 			return nil, fmt.Errorf("compare %s: %w", tableName, err)
@@ -44,7 +45,7 @@ func (w *Writer) WriteBatch(tx *gorm.DB, wearerID uuid.UUID, batch *Batch, now t
 		if len(changed) == 0 {
 			continue
 		}
-		if err := upsertRecords(tx, tableName, wearerID, changed, firstRevision); err != nil {
+		if err := writeRecords(tx, tableName, wearerID, changed, firstRevision, hasStored); err != nil {
 			return nil, fmt.Errorf("write %s: %w", tableName, err)
 		}
 		changes[tableName] = changed
@@ -73,7 +74,7 @@ func (w *Writer) AcknowledgeAlarm(tx *gorm.DB, wearerID, alarmID uuid.UUID, now 
 	if err := alarm.setField("ackAt", api.Timestamp(now)); err != nil {
 		return err
 	}
-	return upsertRecords(tx, TableAlarms, wearerID, []Record{alarm}, revision)
+	return writeRecords(tx, TableAlarms, wearerID, []Record{alarm}, revision, true)
 }
 
 // reserveRevisions locks the wearer's row and returns the first of count revisions. Unused ones leave harmless gaps.
@@ -151,7 +152,7 @@ func (w *Writer) mergeStored(incoming *Record, stored storedRecord) (isSame bool
 	if err != nil {
 		return false, err
 	}
-	if name := incoming.table.writeOnceField; current.fields[name] != nil {
+	if name := incoming.table.writeOnceField; current.fields[name] != nil && !incoming.table.isReopened(current.fields, incoming.fields) {
 		if err := incoming.setField(name, current.fields[name]); err != nil {
 			return false, err
 		}
@@ -172,7 +173,9 @@ func (r *Record) setField(name string, value any) (err error) {
 	return err
 }
 
-func upsertRecords(tx *gorm.DB, tableName string, wearerID uuid.UUID, records []Record, firstRevision int64) error {
+// writeRecords upserts only when hasStored, since the conflict check slows down a backlog of new
+// records. Under the wearer's row lock no other transaction can insert one of them.
+func writeRecords(tx *gorm.DB, tableName string, wearerID uuid.UUID, records []Record, firstRevision int64, hasStored bool) error {
 	count := len(records)
 	ids, versions, revisions := make([][16]byte, count), make([]int, count), make([]int64, count)
 	occurredAts, deletedAts, payloads := make([]*time.Time, count), make([]*time.Time, count), make([]string, count)
@@ -181,13 +184,15 @@ func upsertRecords(tx *gorm.DB, tableName string, wearerID uuid.UUID, records []
 		occurredAts[index], deletedAts[index] = incoming.getTime(incoming.table.timeField), incoming.getTime("deletedAt")
 		payloads[index] = string(incoming.payload)
 	}
-	return tx.Exec(`
-		INSERT INTO `+tableName+` (account_id, id, version, revision, occurred_at, deleted_at, payload)
+	statement := `
+		INSERT INTO ` + tableName + ` (account_id, id, version, revision, occurred_at, deleted_at, payload)
 		SELECT ?, * FROM unnest(CAST(? AS uuid[]), CAST(? AS integer[]), CAST(? AS bigint[]),
-			CAST(? AS timestamptz[]), CAST(? AS timestamptz[]), CAST(? AS json[]))
-		ON CONFLICT (id, account_id) DO UPDATE SET
+			CAST(? AS timestamptz[]), CAST(? AS timestamptz[]), CAST(? AS json[]))`
+	if hasStored {
+		statement += ` ON CONFLICT (id, account_id) DO UPDATE SET
 			version = excluded.version, revision = excluded.revision, occurred_at = excluded.occurred_at,
-			deleted_at = excluded.deleted_at, payload = excluded.payload`,
-		wearerID, database.NewArray(ids), database.NewArray(versions), database.NewArray(revisions),
+			deleted_at = excluded.deleted_at, payload = excluded.payload`
+	}
+	return tx.Exec(statement, wearerID, database.NewArray(ids), database.NewArray(versions), database.NewArray(revisions),
 		database.NewArray(occurredAts), database.NewArray(deletedAts), database.NewArray(payloads)).Error
 }
