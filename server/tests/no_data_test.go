@@ -99,3 +99,16 @@ func TestNoData_RemovedPatchRaisesNothing(t *testing.T) {
 
 	require.Empty(t, guardian.listPushes())
 }
+
+func TestNoData_PatchOfALostPhoneDoesNotCountAfterItsSuccessorIsRemoved(t *testing.T) {
+	server, wearer, guardian, _ := startWithPatch(t)
+	server.advanceClock(time.Minute)
+	successor := newPatch(server.getTime(0))
+	wearer.upload(successor)
+
+	wearer.upload(successor.revise(object{"state": "removed"}))
+	server.advanceClock(day)
+
+	require.Empty(t, guardian.listPushes())
+	require.Equal(t, listRecordIDs(successor), listEnvelopeIDs(t, guardian.listWearers()[0].Records))
+}

@@ -121,8 +121,9 @@ func TestListWearers_HoldsCurrentPatchRecentRecordsAndNewestOfAnyAge(t *testing.
 		newSettings(70), patch, newBasalEvent(patch, server.getTime(-2*day)), newBolus(server.getTime(-9 * day)),
 		newReading(100, server.getTime(-11*time.Hour)), newReading(110, server.getTime(0)), newCarbs(10, server.getTime(-day)),
 	}
+	wearer.upload(removedPatch)
 	wearer.upload(append(expected,
-		removedPatch, newBasalEvent(removedPatch, server.getTime(-5*day)), newBolus(server.getTime(-10*day)),
+		newBasalEvent(removedPatch, server.getTime(-5*day)), newBolus(server.getTime(-10*day)),
 		newReading(90, server.getTime(-13*time.Hour)), newCarbs(10, server.getTime(-2*day)))...)
 
 	status := guardian.listWearers()[0]

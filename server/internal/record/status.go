@@ -22,8 +22,11 @@ const (
 )
 
 // The worn patch is the one that the phone wrote last, which holds even when its clock is wrong.
+// The patch of a lost phone is never marked as removed, so one with a successor does not count.
 const newestPatchQuery = `
-	SELECT * FROM devices WHERE account_id = @wearerID AND kind = 'patch'
+	SELECT * FROM devices WHERE account_id = @wearerID AND kind = 'patch' AND (state = 'removed' OR NOT EXISTS (
+		SELECT FROM devices successor WHERE account_id = @wearerID AND kind = 'patch'
+			AND successor.revision > devices.revision AND successor.occurred_at > devices.occurred_at))
 	ORDER BY state = 'removed', CASE WHEN state <> 'removed' THEN revision END DESC, occurred_at DESC LIMIT 1`
 
 const settingsQuery = `SELECT * FROM settings WHERE account_id = @wearerID ORDER BY revision DESC LIMIT 1`
@@ -35,10 +38,9 @@ var statusQuery = `WITH patch AS (` + newestPatchQuery + `)
 	selectRecords("temp_basals", "device_id = (SELECT id FROM patch)") +
 	selectRecentOrNewest(TableGlucoseReadings) +
 	selectRecentOrNewest("boluses") +
-	selectRecords("carb_entries", "occurred_at >= @dayStart") +
-	selectRecords("exercise_entries", "occurred_at >= @dayStart") +
-	selectRecords(TableAlarms, "occurred_at >= @windowStart") +
-	` ORDER BY occurred_at, revision`
+	selectRecordsSince("carb_entries", "@dayStart") +
+	selectRecordsSince("exercise_entries", "@dayStart") +
+	selectRecordsSince(TableAlarms, "@windowStart")
 
 // ReadStatus returns what a status card shows of a wearer, without the alerts. The caller has authorised the read.
 func ReadStatus(tx *gorm.DB, wearerID uuid.UUID, now time.Time) (api.WearerStatus, error) {
@@ -92,11 +94,16 @@ func ReadThresholds(tx *gorm.DB, wearerID uuid.UUID) (Thresholds, error) {
 }
 
 func selectRecords(tableName, condition string) string {
-	return ` UNION ALL SELECT '` + tableName + `', payload, occurred_at, revision FROM ` + tableName +
-		` WHERE account_id = @wearerID AND deleted_at IS NULL AND ` + condition
+	return ` UNION ALL (SELECT '` + tableName + `', payload, occurred_at, revision FROM ` + tableName +
+		` WHERE account_id = @wearerID AND deleted_at IS NULL AND ` + condition + `)`
+}
+
+// selectRecordsSince orders by time, which within ReadSnapshot leaves the planner only the time index.
+func selectRecordsSince(tableName, startTime string) string {
+	return selectRecords(tableName, `occurred_at >= `+startTime+` ORDER BY occurred_at, revision`)
 }
 
 func selectRecentOrNewest(tableName string) string {
-	return selectRecords(tableName, `occurred_at >= least(@windowStart,
-		(SELECT max(occurred_at) FROM `+tableName+` WHERE account_id = @wearerID AND deleted_at IS NULL))`)
+	return selectRecordsSince(tableName, `least(@windowStart, (SELECT occurred_at FROM `+tableName+`
+		WHERE account_id = @wearerID AND deleted_at IS NULL ORDER BY occurred_at DESC LIMIT 1))`)
 }
