@@ -29,6 +29,8 @@ const (
 
 // runAttempt only logs an error: the lease then expires, and the dispatcher claims the row again.
 func (s *Service) runAttempt(ctx context.Context, task attemptTask) {
+	ctx, cancel := context.WithTimeout(ctx, attemptLease)
+	defer cancel()
 	if err := s.attemptDelivery(ctx, task); err != nil {
 		s.Logger.Error("attempt delivery", "deliveryId", task.ID, "error", err)
 	}

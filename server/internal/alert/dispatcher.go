@@ -14,6 +14,8 @@ const (
 	// A task that no worker has started by then is taken to be lost.
 	queueLease     = 5 * time.Second
 	claimBatchSize = 100
+	// After a database failover, a query on an old connection would block the dispatcher for minutes.
+	dispatchTimeout = 5 * time.Second
 )
 
 // WakeDispatcher makes the dispatcher look for due deliveries now instead of at its next poll.
@@ -49,6 +51,8 @@ func (s *Service) RunDispatcher(ctx context.Context) error {
 }
 
 func (s *Service) dispatchDueDeliveries(ctx context.Context, localAttempts *sync.WaitGroup) error {
+	ctx, cancel := context.WithTimeout(ctx, dispatchTimeout)
+	defer cancel()
 	now := s.Clock.Now()
 	var claims []struct {
 		Task    attemptTask `gorm:"embedded"`

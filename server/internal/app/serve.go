@@ -16,6 +16,8 @@ const (
 	sweepInterval   = 10 * time.Second
 	cleanupInterval = time.Hour
 	shutdownTimeout = 15 * time.Second
+	// After a database failover, a query on an old connection would block a job for minutes.
+	jobTimeout = 30 * time.Second
 )
 
 // Serve runs the instance until ctx ends. It then finishes the requests in flight, and only after
@@ -70,9 +72,11 @@ func (a *App) runPeriodically(ctx context.Context, interval time.Duration, job f
 	ticker := a.clock.NewTicker(interval)
 	defer ticker.Stop()
 	for {
-		if err := job(ctx); err != nil && ctx.Err() == nil {
+		jobCtx, cancel := context.WithTimeout(ctx, jobTimeout)
+		if err := job(jobCtx); err != nil && ctx.Err() == nil {
 			a.logger.Error("run periodic job", "error", err)
 		}
+		cancel()
 		select {
 		case <-ctx.Done():
 			return

@@ -6,7 +6,9 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -18,9 +20,15 @@ import (
 
 const maxConnectionIdleTime = time.Minute
 
+func init() {
+	// Scan formats its statement with every parameter for the log, even when the log is discarded.
+	logger.RecorderParamsFilter = func(context.Context, string, ...any) (string, []any) { return "", nil }
+}
+
 // Open connects to databaseURL and brings its schema up to date.
 func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: databaseURL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(configureSession)}})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's log would print bound parameters, which hold health values.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
@@ -49,6 +57,13 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 		return nil, fmt.Errorf("apply migrations: %w", err)
 	}
 	return db, nil
+}
+
+// configureSession turns off JIT, which takes longer than any query here. The timeout releases the
+// locks of an instance whose host has failed; a wearer's uploads would otherwise block for hours.
+func configureSession(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, `SET jit = off; SET idle_in_transaction_session_timeout = '30s'`)
+	return err
 }
 
 // Params holds the values of a statement's @name placeholders.

@@ -54,8 +54,7 @@ func (h *Handlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequest
 	if err := h.Shares.DeleteAccountShares(ctx, caller.Account); err != nil {
 		return nil, err
 	}
-	// The shares are gone, so a disconnecting client must not leave the account half deleted.
-	return api.DeleteAccount204Response{}, h.Accounts.DeleteAccount(context.WithoutCancel(ctx), caller.ID)
+	return api.DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, caller.ID)
 }
 
 // ChangePassword implements api.StrictServerInterface.

@@ -27,6 +27,8 @@ import (
 const (
 	maxBodyBytes   = 1 << 20
 	requestTimeout = 30 * time.Second
+	// Holds the context that ends when the client disconnects.
+	clientContextKey = "clientContext"
 )
 
 // Handlers implements api.StrictServerInterface.
@@ -43,6 +45,10 @@ type Handlers struct {
 
 // NewRouter registers every route of the contract. It fails when one has no access rule.
 func NewRouter(handlers *Handlers, contract *openapi3.T, trustedProxies []*net.IPNet, registry prometheus.Registerer) (*echo.Echo, error) {
+	pool, err := handlers.DB.DB()
+	if err != nil {
+		return nil, err
+	}
 	router := echo.New()
 	router.HTTPErrorHandler = newErrorHandler(handlers.Logger)
 	router.IPExtractor = newAddressExtractor(trustedProxies)
@@ -71,7 +77,8 @@ func NewRouter(handlers *Handlers, contract *openapi3.T, trustedProxies []*net.I
 			middlewares[operation.OperationID] = chain
 		}
 	}
-	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{OperationMiddlewares: middlewares})
+	strictHandler := api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{limitReads(pool.Stats().MaxOpenConnections / 2)})
+	api.RegisterHandlersWithOptions(router, strictHandler, api.RegisterHandlersOptions{OperationMiddlewares: middlewares})
 	return router, nil
 }
 
@@ -83,12 +90,14 @@ func prepareRequest(next echo.HandlerFunc) echo.HandlerFunc {
 		header := c.Response().Header()
 		header.Set(echo.HeaderCacheControl, "no-store")
 		header.Set(echo.HeaderXContentTypeOptions, "nosniff")
-		if c.Request().ContentLength > maxBodyBytes {
-			return &http.MaxBytesError{Limit: maxBodyBytes}
-		}
-		ctx, cancel := context.WithTimeout(context.WithValue(c.Request().Context(), echoContextKey{}, c), requestTimeout)
+		// A disconnect does not cancel the work. Clients abort requests routinely, and a cancelled query
+		// closes its database connection; a cancelled commit may also succeed without its events.
+		c.Set(clientContextKey, c.Request().Context())
+		ctx := context.WithValue(context.WithoutCancel(c.Request().Context()), echoContextKey{}, c)
+		ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 		defer cancel()
 		request := c.Request().WithContext(ctx)
+		// Refusing by Content-Length would reset the connection before a sending client reads the answer.
 		request.Body = http.MaxBytesReader(c.Response().Writer, request.Body, maxBodyBytes)
 		c.SetRequest(request)
 		return next(c)
