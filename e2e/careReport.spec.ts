@@ -14,7 +14,7 @@ const END_MS = Date.parse('2026-03-31T12:00Z');
 const START_MS = Date.parse('2026-01-01');
 
 /** Fills every list on page 1 past its limit. */
-function buildFullestReport() {
+function buildLongestReport() {
   const segments = Array.from({ length: 24 }, (_, startHour) => ({ startHour, rateUh: 1.15 }));
   const programName = 'A program name of the forty letter limit';
   const records = createRecordSet(
@@ -46,8 +46,8 @@ const PRINTERS = [
 ];
 
 for (const { name, options } of PRINTERS) {
-  test(`the fullest summary fits on one ${name} page`, async ({ page }) => {
-    await page.setContent(buildFullestReport());
+  test(`the longest summary fits on one ${name} page`, async ({ page }) => {
+    await page.setContent(buildLongestReport());
     // WebKit prints no CSS columns.
     await page.addStyleTag({
       content: '.sheet + .sheet { display: none; } * { column-count: auto !important; }',

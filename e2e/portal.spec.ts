@@ -7,7 +7,7 @@ import {
   createReading,
 } from '../lib/stats/testing/recordBuilders';
 import { DAY_MS, HOUR_MS, toIsoTime } from '../lib/units/time';
-import { getPortalFigure, openPortal, openPortalPage, signInToPortal } from './portalPage';
+import { getPortalFigure, openPortal, openPortalPage, signInToPortal } from './support/portalPage';
 import {
   createUser,
   expect,

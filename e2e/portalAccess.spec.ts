@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { createAlarm } from '../lib/stats/testing/recordBuilders';
-import { openPortal, openPortalPage, signInToPortal } from './portalPage';
+import { openPortal, openPortalPage, signInToPortal } from './support/portalPage';
 import {
   createUser,
   expect,

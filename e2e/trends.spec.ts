@@ -9,7 +9,7 @@ import {
   createSettings,
 } from '../lib/stats/testing/recordBuilders';
 import { DAY_MS, HOUR_MS } from '../lib/units/time';
-import { openPortal, readPortalFigures } from './portalPage';
+import { openPortal, readPortalFigures } from './support/portalPage';
 import { createUser, expect, linkGuardian, test, uploadRecords } from './support';
 
 const getDayStartMs = (daysAgo) => (Math.floor(Date.now() / DAY_MS) - daysAgo) * DAY_MS;

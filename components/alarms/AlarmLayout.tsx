@@ -51,7 +51,7 @@ export function AlarmLayout({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
-  const hasRoomForIcon = !useIsLargeText() && !isShortScreen;
+  const canShowIcon = !useIsLargeText() && !isShortScreen;
   const [isTouchable, setIsTouchable] = useState(false);
   const announcement = `Alarm. ${title} ${value ?? ''}`.trim();
 
@@ -73,7 +73,7 @@ export function AlarmLayout({
           </View>
         ) : null}
         <View role="alert" style={styles.summary}>
-          {icon && hasRoomForIcon && (
+          {icon && canShowIcon && (
             <View style={styles.halo}>
               <View style={[styles.haloRing, { backgroundColor: colors.onAlarm }]} />
               <View style={[styles.disc, { backgroundColor: colors.onAlarm }]}>

@@ -55,7 +55,7 @@ export function AlertCheckList({ checks }: { checks: AlertCheck[] }) {
   );
 }
 
-export function AlertCheckVerdict({ checks }: { checks: AlertCheck[] }) {
+export function AlertCheckSummary({ checks }: { checks: AlertCheck[] }) {
   const failedCount = checks.filter(({ status }) => status === 'failed').length;
   if (failedCount === 0) {
     return (

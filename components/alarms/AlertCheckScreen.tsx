@@ -9,7 +9,7 @@ import { useShares } from '../sharing/useShares';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { QueryContent } from '../ui/States';
-import { AlertCheckList, AlertCheckVerdict } from './AlertCheckList';
+import { AlertCheckList, AlertCheckSummary } from './AlertCheckList';
 import { evaluateAlertChecks } from './alertChecks';
 import { GuardianReachability } from './GuardianReachability';
 import { GuardianTestCard, WearerTestCard } from './TestAlertCards';
@@ -51,7 +51,7 @@ function PhoneChecks({ children, ...roleConditions }: PhoneChecksProps) {
         errorTitle="Couldn’t read your phone’s settings"
         errorMessage="You can still run the test below."
       >
-        {() => <AlertCheckVerdict checks={checks} />}
+        {() => <AlertCheckSummary checks={checks} />}
       </QueryContent>
       <AlertCheckList checks={checks.filter(({ status }) => status !== 'passed')} />
       {children}

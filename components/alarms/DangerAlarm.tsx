@@ -63,7 +63,7 @@ export function DangerAlarm({ alarm, queuedAlarms }: DangerAlarmProps) {
   const glucose = getAlarmGlucose(alarm);
   const insulinOnBoardU = glucose ? selectInsulinOnBoard(patchState, nowMs) : 0;
   const [nextAlarm] = queuedAlarms;
-  const isCrowded = Boolean(glucose && (nextAlarm ?? newerReading ?? patchState.activeBolus));
+  const hasExtraContent = Boolean(glucose && (nextAlarm ?? newerReading ?? patchState.activeBolus));
 
   const unitLabel = glucose?.meterLimit
     ? LIMIT_LABELS[glucose.meterLimit]
@@ -73,7 +73,7 @@ export function DangerAlarm({ alarm, queuedAlarms }: DangerAlarmProps) {
 
   return (
     <AlarmLayout
-      icon={isCrowded ? undefined : ICONS[alarm.type]}
+      icon={hasExtraContent ? undefined : ICONS[alarm.type]}
       title={title}
       value={glucose ? formatReadingValue(glucose, unit) : undefined}
       caption={glucose ? `${unitLabel} · ${origin}` : `${detail}\nAlarm raised ${origin}`}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { checkBolusAvailability } from '../../lib/dosing/commandChecks';
 import { DOSE_STEP_U, formatDose } from '../../lib/units/insulin';
-import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
+import { useCanPinFooter } from '../hooks/useCanPinFooter';
 import { BlockBanner } from '../patch/BlockBanner';
 import { useBlockOrLock, usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
@@ -39,7 +39,7 @@ export function BolusFormStep({ form, onConfirm }: BolusFormStepProps) {
   const isConfirmShown = unsavedLowMgdl === null || amount.text !== '';
 
   // Confirm must not be in view while the amount is below the fold.
-  const isConfirmPinned = useHasRoomForFooter();
+  const isConfirmPinned = useCanPinFooter();
 
   const confirmControls = isConfirmShown && (
     <>

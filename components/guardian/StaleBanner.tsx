@@ -23,13 +23,13 @@ function describeSilence(device: SilentDevice, name: string, nowMs: number) {
     case 'phone':
       return {
         icon: 'cloud-offline',
-        title: `Last updated ${formatAge(device.lastHeardAt, nowMs)}`,
+        title: `Last updated ${formatAge(device.lastContactAt, nowMs)}`,
         cause: `${name}’s phone may be off or offline. Alerts can’t reach you until it’s back.`,
       } as const;
     case 'patch':
       return {
         icon: 'bluetooth',
-        title: `Patch last heard ${formatAge(device.lastHeardAt, nowMs)}`,
+        title: `Patch last heard ${formatAge(device.lastContactAt, nowMs)}`,
         cause: `${name}’s phone can’t reach the patch, so a patch problem could go unnoticed.`,
       } as const;
     case 'unknown':

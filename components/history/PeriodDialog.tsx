@@ -15,7 +15,7 @@ import { spacing } from '../../lib/theme/metrics';
 import { useNowMs } from '../hooks/useNowMs';
 import { Chips } from '../ui/Chips';
 import { ConfirmDialog } from '../ui/Dialog';
-import { PickerButton } from '../ui/PickerButton';
+import { DatePickerButton } from '../ui/DatePickerButton';
 import { Text } from '../ui/Text';
 
 interface PeriodDialogProps {
@@ -63,7 +63,7 @@ export function PeriodDialog({ selection, timeZone, onSelect, onDismiss }: Perio
           <Text weight="bold" aria-hidden>
             {title}
           </Text>
-          <PickerButton
+          <DatePickerButton
             mode="date"
             title={title}
             // Noon, since after travel the picker's zone differs from the one that Date has kept.

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { AlarmType } from '../../lib/alarms/types';
 import { selectBasalStatus } from '../../lib/patch/selectors';
 import { WarningNotices } from '../alarms/WarningNotices';
-import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
+import { useCanPinFooter } from '../hooks/useCanPinFooter';
 import { useNowMs } from '../hooks/useNowMs';
 import { usePermissions, useWearer } from '../hooks/useServices';
 import { InjectionOptions } from '../patch/InjectionOptions';
@@ -26,7 +26,7 @@ export function WearerHome() {
   const { stop } = selectBasalStatus(state, useNowMs());
   const banner = useHomeBanner();
   const hasWarning = useStore(useWearer().alarms.state, ({ warnings }) => warnings.length > 0);
-  const areShortcutsPinned = useHasRoomForFooter();
+  const areShortcutsPinned = useCanPinFooter();
   const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;
   const isUnconfirmed = state.pendingCommand?.status === 'unconfirmed';
   // The banner and the patch card already report these two.

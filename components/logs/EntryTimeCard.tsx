@@ -5,7 +5,7 @@ import { formatRelativeDay, formatTime } from '../../lib/units/dateFormat';
 import { MINUTE_MS } from '../../lib/units/time';
 import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
-import { PickerButton } from '../ui/PickerButton';
+import { DatePickerButton } from '../ui/DatePickerButton';
 import { Text } from '../ui/Text';
 
 interface EntryTimeCardProps {
@@ -23,7 +23,7 @@ export function EntryTimeCard({ timeMs, nowMs, error, onChange }: EntryTimeCardP
     <Card style={styles.card}>
       <Text weight="bold">When</Text>
       <View style={styles.pickers}>
-        <PickerButton
+        <DatePickerButton
           mode="date"
           title="Day"
           value={value}
@@ -32,7 +32,7 @@ export function EntryTimeCard({ timeMs, nowMs, error, onChange }: EntryTimeCardP
           hasError={error !== null}
           onChange={selectTime}
         />
-        <PickerButton
+        <DatePickerButton
           mode="time"
           title="Time"
           value={value}

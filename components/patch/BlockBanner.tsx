@@ -19,7 +19,7 @@ interface Remedy {
 const REPLACE_PATCH: Remedy = { label: 'Go to your patch', href: '/patch' };
 const OPEN_BASAL: Remedy = { label: 'Go to Basal', href: '/basal' };
 
-const REMEDIES: Partial<Record<Block['reason'], Remedy>> = {
+const RECOVERY_ACTIONS: Partial<Record<Block['reason'], Remedy>> = {
   noPatch: { label: 'Pair patch', href: '/patch/pair' },
   pairing: { label: 'Finish pairing', href: '/patch/pair' },
   replaced: { label: 'Take it back', href: '/patch/pair' },
@@ -40,7 +40,7 @@ export function BlockBanner({ title, block }: BlockBannerProps) {
   const remedy: Remedy | undefined =
     activeBolus && isBolusCause
       ? { label: 'See that bolus', href: `/bolus/${activeBolus.id}` }
-      : REMEDIES[block.reason];
+      : RECOVERY_ACTIONS[block.reason];
   return (
     <Banner
       tone="warning"

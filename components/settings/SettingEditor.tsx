@@ -18,7 +18,7 @@ import { ConfirmDialog } from '../ui/Dialog';
 import { FieldMessage } from '../ui/FieldMessage';
 import { showSnackbar } from '../ui/Snackbar';
 import { TextField } from '../ui/TextField';
-import { SETTING_TEXTS } from './settingTexts';
+import { SETTING_TEXTS } from './settingText';
 import { SAVE_ERROR_TEXT, useSaveSettings } from './useSaveSettings';
 
 interface SettingEditorProps {

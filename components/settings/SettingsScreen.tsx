@@ -18,7 +18,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { QueryContent } from '../ui/States';
 import { SettingEditor } from './SettingEditor';
 import { SettingRow } from './SettingRow';
-import { SETTING_TEXTS } from './settingTexts';
+import { SETTING_TEXTS } from './settingText';
 import { SAVE_ERROR_TEXT, useSaveSettings } from './useSaveSettings';
 
 const UNIT_OPTIONS = (['mgdl', 'mmol'] as const).map((value) => ({

@@ -12,7 +12,7 @@ import { getDayBarWidth, getDayCenterMs, type PlotProps } from './plotProps';
 const BOLUS_HEIGHT = 64;
 const BASAL_HEIGHT = 40;
 const DAILY_HEIGHT = 104;
-const LABEL_ROOM = 20;
+const LABEL_MARGIN = 20;
 const MIN_LABEL_GAP = 32;
 const MIN_BAR_HEIGHT = 3;
 
@@ -23,7 +23,7 @@ export function InsulinDetailPlot({ analysis, width, getX }: PlotProps) {
   const hasLabels = !isLongerThanOneDay(analysis.period);
 
   const maxBolusU = Math.ceil(Math.max(1, ...boluses.map(({ amountU }) => amountU)));
-  const getBolusY = createScale([0, maxBolusU], [BOLUS_HEIGHT, LABEL_ROOM]);
+  const getBolusY = createScale([0, maxBolusU], [BOLUS_HEIGHT, LABEL_MARGIN]);
   const bars = boluses.map(({ timeMs, amountU }) => ({
     x: getX(timeMs),
     y: Math.min(getBolusY(amountU), BOLUS_HEIGHT - MIN_BAR_HEIGHT),
@@ -44,7 +44,7 @@ export function InsulinDetailPlot({ analysis, width, getX }: PlotProps) {
       <PlotHeading title="Insulin" unit="bolus U · basal U/h" />
       <PlotFrame
         height={BOLUS_HEIGHT}
-        valueLabels={[{ y: LABEL_ROOM, label: formatNumber(maxBolusU) }]}
+        valueLabels={[{ y: LABEL_MARGIN, label: formatNumber(maxBolusU) }]}
       >
         <PlotBars
           bars={bars}
@@ -54,7 +54,7 @@ export function InsulinDetailPlot({ analysis, width, getX }: PlotProps) {
           color={colors.insulin}
         />
         {dropOverlapping(hasLabels ? barsByAmount : [], MIN_LABEL_GAP).map(({ x, y, amountU }) => (
-          <PlotLabel key={x} x={x} top={y - LABEL_ROOM}>
+          <PlotLabel key={x} x={x} top={y - LABEL_MARGIN}>
             {formatNumber(amountU)}
           </PlotLabel>
         ))}

@@ -3,19 +3,19 @@ import { useWindowDimensions } from 'react-native';
 
 import { typeScale, type TextVariant } from '../../lib/theme/metrics';
 
-const LARGE_TEXT_SCALE = 1.3;
+const MIN_STACKING_SCALE = 1.3;
 
 /** Replaces the phone's text size for a subtree. */
 export const TextScaleContext = createContext<number | null>(null);
 
-export function useTextScale(): number {
+function useTextScale(): number {
   const { fontScale } = useWindowDimensions();
   return use(TextScaleContext) ?? fontScale;
 }
 
 /** Whether side-by-side content should stack. */
 export function useIsLargeText(): boolean {
-  return useTextScale() >= LARGE_TEXT_SCALE;
+  return useTextScale() >= MIN_STACKING_SCALE;
 }
 
 /** Returns the variant's metrics at the phone's text size, never below the type scale. */

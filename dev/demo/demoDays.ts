@@ -36,7 +36,7 @@ export function planDay(
   const drawTimeMs = (hour: number) =>
     midnightMs + Math.round(hour * HOUR_MS) + random.drawInteger(-2100, 2100) * SECOND_MS;
 
-  const addReading = (timeMs: number, riseFactor = 1) => {
+  const planReading = (timeMs: number, riseFactor = 1) => {
     const drawnMgdl = Math.round(random.drawLogNormal(dayMedianMgdl * riseFactor, 0.2));
     const valueMgdl = Math.max(drawnMgdl, LOWEST_ROUTINE_MGDL + random.drawInteger(0, 9));
     activities.push({ type: 'reading', timeMs, valueMgdl });
@@ -60,10 +60,10 @@ export function planDay(
   for (const meal of MEALS) {
     const timeMs = drawTimeMs(meal.hour);
     const carbsG = random.drawInteger(meal.minimumG, meal.maximumG);
-    addBolus(timeMs + 3 * MINUTE_MS, carbsG, addReading(timeMs));
+    addBolus(timeMs + 3 * MINUTE_MS, carbsG, planReading(timeMs));
     if (random.drawBoolean(0.6)) {
       const checkTimeMs = timeMs + random.drawInteger(100, 135) * MINUTE_MS;
-      const valueMgdl = addReading(checkTimeMs, meal.riseFactor);
+      const valueMgdl = planReading(checkTimeMs, meal.riseFactor);
       if (valueMgdl > CORRECTION_THRESHOLD_MGDL) addBolus(checkTimeMs + MINUTE_MS, null, valueMgdl);
     }
   }
@@ -83,9 +83,9 @@ export function planDay(
     addBolus(afternoonMs, random.drawInteger(12, 25), null);
   }
 
-  addReading(drawTimeMs(BEDTIME_HOUR), 1.1);
+  planReading(drawTimeMs(BEDTIME_HOUR), 1.1);
   if (random.drawBoolean(0.04)) addTreatedLow(drawTimeMs(3));
-  else if (random.drawBoolean(0.15)) addReading(drawTimeMs(3), 0.9);
+  else if (random.drawBoolean(0.15)) planReading(drawTimeMs(3), 0.9);
 
   return activities.sort((left, right) => left.timeMs - right.timeMs);
 }

@@ -4,7 +4,7 @@ import type { NotificationTap, PermissionName, PermissionStatus } from '../../li
 import type { AppServices } from '../../lib/services/types';
 import { HOUR_MS, MINUTE_MS } from '../../lib/units/time';
 import { createDeviceControls } from './deviceControls';
-import type { NotificationCentre } from './notificationCentre';
+import type { NotificationCenter } from './notificationCenter';
 import { createSetupControls } from './setupControls';
 import type { SimulatedPhone } from './simulatedPhone';
 import { simulatorSettings, type PhoneSettings } from './simulatorSettings';
@@ -17,9 +17,9 @@ const MAX_STEPPED_DURATION_MS = 2 * HOUR_MS;
 export function createControls(
   phone: SimulatedPhone,
   services: AppServices,
-  notificationCentre: NotificationCentre,
+  notificationCenter: NotificationCenter,
 ) {
-  const { adapters, tracker, worldClock } = phone;
+  const { adapters, tracker, simulatedClock } = phone;
 
   /** The app reads permissions and the time again when it returns to the foreground. */
   function returnToForeground() {
@@ -56,7 +56,7 @@ export function createControls(
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= stepMs) {
         await tracker.waitUntilIdle();
         if (stepMs > MINUTE_MS) adapters.bluetooth.cutAllConnections();
-        worldClock.advance(Math.min(stepMs, remainingMs));
+        simulatedClock.advance(Math.min(stepMs, remainingMs));
       }
       await tracker.waitUntilIdle();
     },
@@ -73,7 +73,7 @@ export function createControls(
     waitUntilIdle: () => tracker.waitUntilIdle(),
 
     /** Pushes and local notifications that this phone has shown, oldest first. */
-    listNotifications: () => notificationCentre.getState().received,
+    listNotifications: () => notificationCenter.getState().received,
     listScheduledNotifications: () => adapters.notifications.listScheduled(),
     tapNotification: (tap: NotificationTap) => adapters.notifications.tapNotification(tap),
     isAlarmSounding: () => adapters.alarmSound.isRunning,

@@ -40,11 +40,11 @@ function getServerUrl(): string {
 export function createSimulatedPhone() {
   const initialSettings = simulatorSettings.getState();
   const tracker = new OperationTracker();
-  const worldClock = new SimulatedClock(simulatorSettings);
+  const simulatedClock = new SimulatedClock(simulatorSettings);
   const bluetooth = new FakeBluetooth();
   const lifecycle = new FakeLifecycle();
   const network = new FakeNetwork();
-  const notifications = new FakeNotifications(worldClock.phoneClock);
+  const notifications = new FakeNotifications(simulatedClock.phoneClock);
   const permissions = new FakePermissions(initialSettings.permissions);
 
   function applySettings(settings: SimulatorSettings) {
@@ -70,7 +70,7 @@ export function createSimulatedPhone() {
     alarmSound: new FakeStartable(),
     backgroundService: new FakeStartable(),
     bluetooth,
-    clock: worldClock.phoneClock,
+    clock: simulatedClock.phoneClock,
     contacts: { pickContact: async () => simulatorSettings.getState().pickedContact },
     createUuid: () => randomUUID(),
     databases: createSimulatedDatabases(tracker),
@@ -86,5 +86,10 @@ export function createSimulatedPhone() {
     secureStorage: AsyncStorage,
   } satisfies PlatformAdapters;
 
-  return { adapters, tracker, worldClock, devices: new SimulatedDevices(worldClock, bluetooth) };
+  return {
+    adapters,
+    tracker,
+    simulatedClock,
+    devices: new SimulatedDevices(simulatedClock, bluetooth),
+  };
 }

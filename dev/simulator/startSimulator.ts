@@ -2,7 +2,7 @@ import type { AppServices } from '../../lib/services/types';
 import { DEMO_ACCOUNTS, type DemoAccountName } from '../demo/demoAccounts';
 import { createControls, type SimulatorControls } from './controls';
 import { createDevServer } from './devServer';
-import { startNotificationCentre } from './notificationCentre';
+import { startNotificationCenter } from './notificationCenter';
 import { IS_BROWSER, type SimulatedPhone } from './simulatedPhone';
 
 declare global {
@@ -21,8 +21,8 @@ function isDemoAccountName(name: string | null): name is DemoAccountName {
 /** Connects the simulated phone to the running app, and follows a `?demo=` link. */
 export function startSimulator(phone: SimulatedPhone, services: AppServices) {
   const devServer = createDevServer(phone.adapters.http.serverUrl);
-  const notificationCentre = startNotificationCentre(phone, services, devServer);
-  const controls = createControls(phone, services, notificationCentre);
+  const notificationCenter = startNotificationCenter(phone, services, devServer);
+  const controls = createControls(phone, services, notificationCenter);
   let demoSignIn: Promise<void> | null = null;
 
   if (IS_BROWSER) {
@@ -30,5 +30,5 @@ export function startSimulator(phone: SimulatedPhone, services: AppServices) {
     const name = new URLSearchParams(location.search).get('demo');
     if (isDemoAccountName(name)) demoSignIn = controls.signInAsDemo(name);
   }
-  return { phone, controls, devServer, notificationCentre, demoSignIn };
+  return { phone, controls, devServer, notificationCenter, demoSignIn };
 }

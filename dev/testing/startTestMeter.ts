@@ -11,16 +11,16 @@ export async function startTestMeter(settings = {}) {
   fakeMeter.configure(settings);
   adapters.bluetooth.addPeripheral(fakeMeter);
   const service = await startMeterService({ adapters, records });
-  const listReadings = () => records.listRecords('glucose_readings');
+  const listStoredReadings = () => records.listRecords('glucose_readings');
 
   return {
     ...phone,
     fakeMeter,
     service,
-    listReadings,
-    listValues: async () => (await listReadings()).map((reading) => reading.valueMgdl),
+    listStoredReadings,
+    listValues: async () => (await listStoredReadings()).map((reading) => reading.valueMgdl),
     listAgesMin: async () =>
-      (await listReadings()).map((reading) =>
+      (await listStoredReadings()).map((reading) =>
         Math.round((clock.getTimeMs() - Date.parse(reading.takenAt)) / MINUTE_MS),
       ),
     async pairMeter({

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { createAlarm, createBolus, createReading } from '../../lib/stats/testing/recordBuilders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/units/time';
-import { DESKTOP_VIEWPORT, openPortal, openPortalPage } from '../portalPage';
+import { DESKTOP_VIEWPORT, openPortal, openPortalPage } from '../support/portalPage';
 import {
   createUser,
   expect,

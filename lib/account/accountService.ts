@@ -89,7 +89,7 @@ export function createAccountService(dependencies: AccountDependencies): Account
     }
   }
 
-  async function adoptLogin({ token, account }: Login) {
+  async function applyLogin({ token, account }: Login) {
     const isSameAccount = stored?.account.id === account.id;
     if (!isSameAccount) await accountData.close();
     const needsPermissionsStep = isSameAccount ? state.getState().needsPermissionsStep : true;
@@ -156,7 +156,7 @@ export function createAccountService(dependencies: AccountDependencies): Account
     signUp: (input) =>
       enqueue(async () => {
         const deviceInstallId = await loginStore.getInstallId();
-        await adoptLogin(await createApi(null).signUp({ ...input, deviceInstallId }));
+        await applyLogin(await createApi(null).signUp({ ...input, deviceInstallId }));
       }),
     signIn: (input) =>
       enqueue(async () => {
@@ -164,7 +164,7 @@ export function createAccountService(dependencies: AccountDependencies): Account
         const login = await createApi(null).logIn({ ...input, client: 'phone', deviceInstallId });
         // No dose may be offered from default settings or a partial history.
         await accountData.restore(login.account, createApi(login.token));
-        await adoptLogin(login);
+        await applyLogin(login);
       }),
     signOut: (options) => enqueue(() => signOut(options?.shouldErase ?? false)),
     deleteAccount: () => enqueue(deleteAccount),

@@ -55,7 +55,7 @@ describe('readings', () => {
   ])('M3: stores %s and raises a danger', async (type, expected) => {
     phone.fakeMeter.takeTest({ type });
     await phone.clock.advance(0);
-    expect(await phone.listReadings()).toMatchObject([expected]);
+    expect(await phone.listStoredReadings()).toMatchObject([expected]);
     expect(phone.listDangerValues()).toEqual([type]);
   });
 
@@ -130,7 +130,7 @@ describe('times', () => {
     await startPairedMeter({ clockType: 'none', clockSkewMs: -HOUR_MS });
     await takeBacklog([100, 110]);
     expect(await phone.listAgesMin()).toEqual([120, 0]);
-    expect(await phone.listReadings()).toMatchObject([
+    expect(await phone.listStoredReadings()).toMatchObject([
       { isTimeEstimated: false },
       { isTimeEstimated: true },
     ]);
@@ -149,7 +149,7 @@ describe('times', () => {
     await startPairedMeter({ hasTimeFault: true });
     await phone.takeReadings(55);
     expect(phone.listDangerValues()).toEqual(['55']);
-    expect(await phone.listReadings()).toMatchObject([{ isTimeEstimated: true }]);
+    expect(await phone.listStoredReadings()).toMatchObject([{ isTimeEstimated: true }]);
   });
 });
 

@@ -10,7 +10,7 @@ import type { PlatformAdapters } from '../platform/types';
 import { clearDateFormatters } from '../units/dateFormat';
 import { INITIAL_APP_STATE } from './appState';
 import { startLiveUpdates } from './liveUpdates';
-import { startLoginUpkeep } from './loginUpkeep';
+import { startLoginMaintenance } from './loginMaintenance';
 import { createQueryClient } from './queryClient';
 import type { AppServices } from './types';
 import { createWearerData } from './wearerData';
@@ -61,7 +61,7 @@ export function createAppServices(adapters: PlatformAdapters): AppServices {
         .catch((error: unknown) => logger.logError('reading the permissions failed', error));
     }),
     startLiveUpdates({ adapters, queryClient, realtime, state }),
-    startLoginUpkeep({
+    startLoginMaintenance({
       account,
       adapters,
       api,

@@ -1,23 +1,23 @@
-import { createTestWorld } from '../../dev/testing/createTestWorld';
+import { createTestEnvironment } from '../../dev/testing/createTestEnvironment';
 
 const QUERY_KEY = ['records', 'history'];
 
-let world;
+let environment;
 let phone;
 
 beforeEach(async () => {
-  world = createTestWorld();
-  phone = await world.startPhoneAs(world.mia);
+  environment = createTestEnvironment();
+  phone = await environment.startPhoneAs(environment.mia);
   phone.queryClient.setQueryData(QUERY_KEY, []);
 });
 
-afterEach(() => world.stopPhones());
+afterEach(() => environment.stopPhones());
 
 async function commitChanges(...tables) {
   await phone.getRecords().transact(async (transaction) => {
     tables.forEach(transaction.markTableChanged);
   });
-  await world.clock.advance(0);
+  await environment.clock.advance(0);
 }
 
 const isQueryInvalidated = () => phone.queryClient.getQueryState(QUERY_KEY).isInvalidated;

@@ -28,10 +28,13 @@ describe('getInsulinStatus', () => {
   });
 
   it('keeps the figures as last heard after a silence', () => {
-    const lastHeardAt = getPastTime(60);
-    const wearer = buildSnapshot([...buildPatch({ lastSeenAt: lastHeardAt }), buildBolus(4, 120)], {
-      lastSyncAt: lastHeardAt,
-    });
+    const lastContactAt = getPastTime(60);
+    const wearer = buildSnapshot(
+      [...buildPatch({ lastSeenAt: lastContactAt }), buildBolus(4, 120)],
+      {
+        lastSyncAt: lastContactAt,
+      },
+    );
 
     expect(getInsulinStatus(wearer, NOW_MS)).toMatchObject({
       staleAsOfMs: NOW_MS - 60 * MINUTE_MS,

@@ -21,12 +21,14 @@ export interface InsulinStatus {
 export function getInsulinStatus(wearer: WearerSnapshot, nowMs: number): InsulinStatus {
   const { patch, records, settings } = wearer;
   const silentDevice = findSilentDevice(wearer, nowMs);
-  const lastHeardAt = patch?.lastSeenAt ?? wearer.lastSyncAt;
-  const staleAsOfMs = silentDevice && lastHeardAt ? Math.min(nowMs, Date.parse(lastHeardAt)) : null;
+  const lastContactAt = patch?.lastSeenAt ?? wearer.lastSyncAt;
+  const staleAsOfMs =
+    silentDevice && lastContactAt ? Math.min(nowMs, Date.parse(lastContactAt)) : null;
   const timeMs = staleAsOfMs ?? nowMs;
   const patchEvents = records.basalEvents.filter(({ deviceId }) => deviceId === patch?.id);
   const { rateUh, temp } = getBasalStatus(patch?.state === 'active' ? patchEvents : [], timeMs);
-  const phoneTimeMs = silentDevice?.kind === 'phone' ? Date.parse(silentDevice.lastHeardAt) : nowMs;
+  const phoneTimeMs =
+    silentDevice?.kind === 'phone' ? Date.parse(silentDevice.lastContactAt) : nowMs;
   const onBoardU = calculateInsulinOnBoard(
     records.boluses,
     new Date(phoneTimeMs),

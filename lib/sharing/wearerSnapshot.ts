@@ -16,7 +16,7 @@ export interface WearerSnapshot {
   patch: Device | null;
 }
 
-export type SilentDevice = { kind: 'phone' | 'patch'; lastHeardAt: string } | { kind: 'unknown' };
+export type SilentDevice = { kind: 'phone' | 'patch'; lastContactAt: string } | { kind: 'unknown' };
 
 export function toWearerSnapshot(status: WearerStatus): WearerSnapshot {
   const records = groupRecords(toTableRecords(status.records));
@@ -48,9 +48,9 @@ export function findSilentDevice(
   { alerts, lastSyncAt, patch }: WearerSnapshot,
   nowMs: number,
 ): SilentDevice | null {
-  if (lastSyncAt && isStale(lastSyncAt, nowMs)) return { kind: 'phone', lastHeardAt: lastSyncAt };
+  if (lastSyncAt && isStale(lastSyncAt, nowMs)) return { kind: 'phone', lastContactAt: lastSyncAt };
   if (patch?.lastSeenAt && isStale(patch.lastSeenAt, nowMs)) {
-    return { kind: 'patch', lastHeardAt: patch.lastSeenAt };
+    return { kind: 'patch', lastContactAt: patch.lastSeenAt };
   }
   return findOpenNoDataAlert(alerts) ? { kind: 'unknown' } : null;
 }

@@ -14,7 +14,7 @@ function isContentRefusal(error: unknown): error is ApiError {
 }
 
 /** When the server refuses a request for its content, bisects it to find the record at fault. */
-async function requestVerdicts(
+async function requestSyncResults(
   api: SyncApi,
   batch: TableRecord[],
   signal: AbortSignal,
@@ -26,8 +26,8 @@ async function requestVerdicts(
     if (batch.length === 1) return [{ status: 'rejected', error: error.message }];
     const middleIndex = Math.ceil(batch.length / 2);
     return [
-      ...(await requestVerdicts(api, batch.slice(0, middleIndex), signal)),
-      ...(await requestVerdicts(api, batch.slice(middleIndex), signal)),
+      ...(await requestSyncResults(api, batch.slice(0, middleIndex), signal)),
+      ...(await requestSyncResults(api, batch.slice(middleIndex), signal)),
     ];
   }
 }
@@ -46,6 +46,6 @@ export async function uploadRecords(
     if (totalByteCount > MAX_PAYLOAD_BYTES && batch.length > 0) break;
     batch.push(record);
   }
-  const results = await requestVerdicts(api, batch, signal);
+  const results = await requestSyncResults(api, batch, signal);
   await records.transact((transaction) => saveSyncResults(transaction, batch, results));
 }

@@ -21,7 +21,7 @@ interface MessageProps {
 
 const MAX_MESSAGE_COUNT = 5;
 const MAIL_POLL_INTERVAL_MS = 1500;
-const GATEWAY_BEHAVIOURS = [
+const GATEWAY_MODES = [
   { label: 'Deliver', tone: 'inRange', delayMs: 0, isFailing: false },
   { label: 'Delay 10 s', tone: 'warning', delayMs: 10_000, isFailing: false },
   { label: 'Fail', tone: 'danger', delayMs: 0, isFailing: true },
@@ -32,9 +32,9 @@ function selectNewest<Item>(items: Item[]): Item[] {
 }
 
 export function InboxTab({ simulator, runAction }: TabProps) {
-  const { controls, devServer, notificationCentre } = simulator;
+  const { controls, devServer, notificationCenter } = simulator;
   const nowMs = useNowMs();
-  const { received } = useStore(notificationCentre);
+  const { received } = useStore(notificationCenter);
   const scheduled = useStore(simulatorSettings, (settings) => settings.scheduledNotifications);
   const mailQuery = useQuery({
     queryKey: ['simulator', 'mail'],
@@ -103,7 +103,7 @@ export function InboxTab({ simulator, runAction }: TabProps) {
 
       <ControlCard title="Push gateway" detail="For every account" icon="cloud" tone="exercise">
         <ActionButtons
-          actions={GATEWAY_BEHAVIOURS.map(({ label, tone, ...behaviour }) => ({
+          actions={GATEWAY_MODES.map(({ label, tone, ...behaviour }) => ({
             label,
             tone,
             onPress: () => runAction(() => devServer.configurePushGateway(behaviour)),

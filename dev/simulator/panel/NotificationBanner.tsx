@@ -8,7 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useColors } from '../../../components/ui/useColors';
 import { radius, spacing } from '../../../lib/theme/metrics';
-import type { ReceivedNotification } from '../notificationCentre';
+import type { ReceivedNotification } from '../notificationCenter';
 import type { Simulator } from '../startSimulator';
 
 const DISPLAY_DURATION_MS = 6000;
@@ -17,7 +17,7 @@ const DISPLAY_DURATION_MS = 6000;
 export function NotificationBanner({ simulator }: { simulator: Simulator }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const newest = useStore(simulator.notificationCentre, ({ received }) => received.at(-1));
+  const newest = useStore(simulator.notificationCenter, ({ received }) => received.at(-1));
   const [dismissed, setDismissed] = useState<ReceivedNotification | undefined>(newest);
 
   useEffect(() => {

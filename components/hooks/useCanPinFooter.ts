@@ -5,7 +5,7 @@ import { useIsLargeText } from '../ui/useTextScale';
 const TALL_WINDOW_HEIGHT = 740;
 
 /** Whether a screen can pin its optional footer controls without covering its main content. */
-export function useHasRoomForFooter(): boolean {
+export function useCanPinFooter(): boolean {
   const { height } = useWindowDimensions();
   return !useIsLargeText() && height >= TALL_WINDOW_HEIGHT;
 }

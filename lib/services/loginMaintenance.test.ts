@@ -1,23 +1,23 @@
 import { MINUTE_MS } from '../units/time';
-import { RENEWAL_INTERVAL_MS } from './loginUpkeep';
-import { createTestWorld } from '../../dev/testing/createTestWorld';
+import { RENEWAL_INTERVAL_MS } from './loginMaintenance';
+import { createTestEnvironment } from '../../dev/testing/createTestEnvironment';
 
-let world;
+let environment;
 let phone;
 
 beforeEach(async () => {
-  world = createTestWorld();
-  phone = await world.startPhoneAs(world.dana);
+  environment = createTestEnvironment();
+  phone = await environment.startPhoneAs(environment.dana);
 });
 
-afterEach(() => world.stopPhones());
+afterEach(() => environment.stopPhones());
 
-const getLogin = () => world.server.data.logins[0];
+const getLogin = () => environment.server.data.logins[0];
 
 async function changeNotificationPermission(status) {
   phone.adapters.permissions.setStatus('notifications', status);
   phone.adapters.lifecycle.setInForeground(true);
-  await world.clock.advance(0);
+  await environment.clock.advance(0);
 }
 
 test('the push token follows the notification permission', async () => {
@@ -31,11 +31,11 @@ test('the push token follows the notification permission', async () => {
 });
 
 test('registers a changed push token once the server is reachable', async () => {
-  world.server.setReachable(false);
+  environment.server.setReachable(false);
   phone.adapters.notifications.changePushToken({ token: 'new-token', platform: 'ios' });
-  await world.clock.advance(MINUTE_MS);
-  world.server.setReachable(true);
-  await world.clock.advance(5 * MINUTE_MS);
+  await environment.clock.advance(MINUTE_MS);
+  environment.server.setReachable(true);
+  await environment.clock.advance(5 * MINUTE_MS);
 
   expect(getLogin().pushToken).toBe('new-token');
 });
@@ -44,8 +44,8 @@ test('renews the token while the app stays in the background', async () => {
   phone.adapters.lifecycle.setInForeground(false);
   const login = getLogin();
   const earlierTokenCount = login.tokens.length;
-  await world.clock.advance(RENEWAL_INTERVAL_MS);
+  await environment.clock.advance(RENEWAL_INTERVAL_MS);
   login.tokens = login.tokens.slice(earlierTokenCount);
 
-  await expect(phone.api.getAccount()).resolves.toEqual(world.dana);
+  await expect(phone.api.getAccount()).resolves.toEqual(environment.dana);
 });

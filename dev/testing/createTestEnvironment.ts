@@ -4,7 +4,7 @@ import { FakeClock } from '../fakes/FakeClock';
 import { createAppServices } from '../../lib/services/createAppServices';
 
 /** Returns an in-memory server with two wearers and a guardian, and a way to start phones on it. */
-export function createTestWorld() {
+export function createTestEnvironment() {
   const clock = new FakeClock();
   const server = new FakeApi(clock);
   const phones = [];

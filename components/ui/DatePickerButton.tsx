@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useColors } from './useColors';
 
-interface PickerButtonProps extends Omit<DatePickerProps, 'onClose'> {
+interface DatePickerButtonProps extends Omit<DatePickerProps, 'onClose'> {
   /** `value` in words. */
   valueText: string;
   hasError?: boolean;
@@ -17,7 +17,12 @@ interface PickerButtonProps extends Omit<DatePickerProps, 'onClose'> {
 }
 
 /** A field that opens the phone's date or time picker. */
-export function PickerButton({ valueText, hasError, onChange, ...pickerProps }: PickerButtonProps) {
+export function DatePickerButton({
+  valueText,
+  hasError,
+  onChange,
+  ...pickerProps
+}: DatePickerButtonProps) {
   const { DatePicker } = useServices().adapters;
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);

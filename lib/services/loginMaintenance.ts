@@ -15,7 +15,7 @@ import type { AppState } from './types';
 
 export const RENEWAL_INTERVAL_MS = 12 * HOUR_MS;
 
-interface UpkeepDependencies {
+interface MaintenanceDependencies {
   account: AccountController;
   adapters: PlatformAdapters;
   api: ApiClient;
@@ -27,7 +27,7 @@ interface UpkeepDependencies {
 }
 
 /** Keeps the server's view of this install current: its login, push token and any sign-out. */
-export function startLoginUpkeep(dependencies: UpkeepDependencies): Unsubscribe {
+export function startLoginMaintenance(dependencies: MaintenanceDependencies): Unsubscribe {
   const { account, adapters, createApi, loginStore, permissions, realtime, state } = dependencies;
   const { clock } = adapters;
   let pushToken: NativePushToken | null = null;

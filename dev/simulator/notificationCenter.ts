@@ -14,12 +14,12 @@ export interface ReceivedNotification {
   tap: NotificationTap | null;
 }
 
-export type NotificationCentre = ReturnType<typeof startNotificationCentre>;
+export type NotificationCenter = ReturnType<typeof startNotificationCenter>;
 
 const POLL_INTERVAL_MS = 700;
 
 /** Collects the phone's notifications, and relays pushes from the server's fake gateway to the app. */
-export function startNotificationCentre(
+export function startNotificationCenter(
   { adapters: { notifications, clock } }: SimulatedPhone,
   services: AppServices,
   devServer: DevServer,

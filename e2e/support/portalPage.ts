@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, PORTAL_URL, type User } from './support';
+import { expect, PORTAL_URL, type User } from './index';
 
 export const DESKTOP_VIEWPORT = { width: 1360, height: 900 };
 
