@@ -48,6 +48,17 @@ export function checkDeliveries(world: World): void {
   }
 }
 
+/** Invariant 1: showing a bolus that ran as never run would invite a second dose. */
+export function checkNeverRunBoluses(world: World, { recentBoluses }: PatchState): void {
+  for (const { id, stopReason } of recentBoluses) {
+    if (stopReason !== 'not_received' && stopReason !== 'rejected') continue;
+    const hasRun = world.patches.some((patch) =>
+      patch.inspect().boluses.some((bolus) => bolus.id === id),
+    );
+    if (hasRun) world.reportViolation(1, `bolus ${id} ran but is shown as ${stopReason}`);
+  }
+}
+
 function calculateRemainingUnits(units: number, ageSec: number): number {
   return units * Math.max(0, 1 - (ageSec + TIME_TOLERANCE_SEC) / INSULIN_ACTION_SEC);
 }

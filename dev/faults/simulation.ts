@@ -1,7 +1,12 @@
 import type { Bolus } from '../../lib/api/types';
 import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
 import * as faults from './faultActions';
-import { checkDeliveries, checkInsulinOnBoard, watchCommands } from './invariants';
+import {
+  checkDeliveries,
+  checkInsulinOnBoard,
+  checkNeverRunBoluses,
+  watchCommands,
+} from './invariants';
 import * as scenarios from './scenarios';
 import type { AppProcess } from './SimulatedPhone';
 import { Tally, type TallyName } from './tally';
@@ -90,6 +95,7 @@ async function runSteps(world: World): Promise<void> {
     app.service.state.subscribe((state) => {
       if (app !== world.phone.app) return;
       if (state.activeBolus?.isUnconfirmed) world.unconfirmedBolusIds.add(state.activeBolus.id);
+      checkNeverRunBoluses(world, state);
       checkInsulinOnBoard(world, state);
     });
   world.addPhone();
