@@ -6,10 +6,10 @@ import { HOURS_PER_DAY } from '../../lib/dosing/basalProgram';
 import { spacing } from '../../lib/theme/metrics';
 import { formatHourOfDay } from '../../lib/units/dateFormat';
 import { formatRate } from '../../lib/units/insulin';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { formatSegmentHours, getSegmentEndHour } from './basalText';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface BasalStepsProps {
   segments: readonly BasalSegment[];

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { selectBasalStatus } from '../../lib/patch/selectors';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useNowMs } from '../hooks/useNowMs';
 import { usePatchState } from '../patch/usePatchState';
 import { Button } from '../ui/Button';
@@ -9,7 +10,6 @@ import { Screen } from '../ui/Screen';
 import { BasalStatus } from './BasalStatus';
 import { ProgramList } from './ProgramList';
 import { ResumeDialog, SuspendDialog } from './SuspendDialogs';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function BasalScreen() {
   const state = usePatchState();

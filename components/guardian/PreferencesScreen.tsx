@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { describeError } from '../../lib/api/apiError';
 import type { GuardianPreferences } from '../../lib/api/types';
-import { GLUCOSE_UNIT_LABELS } from '../../lib/units/glucose';
+import { GLUCOSE_UNIT_OPTIONS } from '../../lib/units/glucose';
 import { Banner } from '../ui/Banner';
 import { Card, RowGroup } from '../ui/Card';
 import { Chips } from '../ui/Chips';
@@ -13,11 +13,6 @@ import { showSnackbar } from '../ui/Snackbar';
 import { QueryContent } from '../ui/States';
 import { Text } from '../ui/Text';
 import { usePreferences, useSavePreferences } from './usePreferences';
-
-const UNIT_OPTIONS = [
-  { value: 'mgdl', label: GLUCOSE_UNIT_LABELS.mgdl },
-  { value: 'mmol', label: GLUCOSE_UNIT_LABELS.mmol },
-] as const;
 
 const INTERVAL_OPTIONS = [
   { value: 15, label: '15 min' },
@@ -62,7 +57,7 @@ function PreferenceCards({ storedPreferences }: { storedPreferences: GuardianPre
         </Text>
         <Chips
           label="Glucose unit"
-          options={UNIT_OPTIONS}
+          options={GLUCOSE_UNIT_OPTIONS}
           value={preferences.unit}
           onChange={(unit) => save({ unit })}
         />

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { WEARERS_QUERY_KEY } from '../../lib/api/queryCache';
 import type { GlucoseUnit, WearerStatus } from '../../lib/api/types';
-import { readWearers, WEARERS_QUERY_KEY } from '../../lib/sharing/readWearers';
+import { readWearers } from '../../lib/sharing/readWearers';
 import { MINUTE_MS } from '../../lib/units/time';
 import { useServices } from '../hooks/useServices';
 import { usePreferences } from './usePreferences';

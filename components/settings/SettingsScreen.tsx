@@ -6,7 +6,7 @@ import { formatSetting, type SettingName } from '../../lib/account/settingValues
 import type { Settings } from '../../lib/api/types';
 import { readSettings } from '../../lib/records/settingsQueries';
 import { formatDate } from '../../lib/units/dateFormat';
-import { GLUCOSE_UNIT_LABELS } from '../../lib/units/glucose';
+import { GLUCOSE_UNIT_OPTIONS } from '../../lib/units/glucose';
 import { useWearer } from '../hooks/useServices';
 import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/Card';
@@ -20,11 +20,6 @@ import { SettingEditor } from './SettingEditor';
 import { SettingRow } from './SettingRow';
 import { SETTING_TEXTS } from './settingText';
 import { SAVE_ERROR_TEXT, useSaveSettings } from './useSaveSettings';
-
-const UNIT_OPTIONS = (['mgdl', 'mmol'] as const).map((value) => ({
-  value,
-  label: GLUCOSE_UNIT_LABELS[value],
-}));
 
 const SECTIONS: { title: string; names: SettingName[] }[] = [
   {
@@ -77,7 +72,7 @@ function SettingList({ settings }: { settings: Settings }) {
       <SectionHeader title="Glucose unit" />
       <Chips
         label="Glucose unit"
-        options={UNIT_OPTIONS}
+        options={GLUCOSE_UNIT_OPTIONS}
         value={unit}
         onChange={(nextUnit) => saveUnit.mutate({ unit: nextUnit })}
       />

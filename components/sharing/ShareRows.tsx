@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../../lib/api/apiError';
 import type { Share } from '../../lib/api/types';
 import { getGuardianLabel, isInviteExpired } from '../../lib/sharing/shares';
 import { spacing } from '../../lib/theme/metrics';
 import { formatDate } from '../../lib/units/dateFormat';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useNowMs } from '../hooks/useNowMs';
 import { useServices } from '../hooks/useServices';
 import { Avatar } from '../ui/Avatar';
@@ -20,13 +21,11 @@ interface ShareRowProps {
   onRevoke: (share: Share) => void;
 }
 
-/** On a narrower phone, an avatar would leave the text too little room beside the button. */
-const MIN_WIDTH_FOR_AVATAR = 360;
-
 export function GuardianRow({ share, onRevoke }: ShareRowProps) {
   const name = getGuardianLabel(share);
   const { isGuardianReachable } = share;
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  // On a narrow phone, an avatar would leave the text too little width beside the button.
+  const hasAvatar = !useIsNarrowWindow();
   return (
     <Row
       leading={hasAvatar && <Avatar name={name} tone={isGuardianReachable ? 'brand' : 'warning'} />}

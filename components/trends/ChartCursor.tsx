@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { createScale } from '../../lib/stats/scale';
 import { radius, spacing } from '../../lib/theme/metrics';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/useColors';
 import { describeChartTime } from './chartReadout';
-import { createScale, VALUE_AXIS_WIDTH } from './chartScales';
+import { VALUE_AXIS_WIDTH } from './chartScales';
 import type { PlotProps } from './plotProps';
 
 /** Covers the plots. A tap or a drag shows the values at that time, and a tap on them hides them. */

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import { buildGlucoseLine, getGlucoseAxisBounds } from '../../lib/stats/glucoseLine';
+import { createScale } from '../../lib/stats/scale';
 import { GLUCOSE_LEVEL_MARKS } from '../../lib/theme/colors';
 import {
   classifyGlucose,
@@ -11,7 +12,6 @@ import {
   RANGE_LOW_MGDL,
 } from '../../lib/units/glucose';
 import { useColors } from '../ui/useColors';
-import { createScale } from './chartScales';
 import { buildBarsPath, buildDotsPath } from './markPaths';
 import { PlotFrame, PlotHeading } from './PlotFrame';
 import { PlotLine } from './PlotMarks';

@@ -1,9 +1,10 @@
 import Svg, { Path } from 'react-native-svg';
 
 import { isLongerThanOneDay } from '../../lib/stats/period';
+import { createScale } from '../../lib/stats/scale';
 import { formatNumber } from '../../lib/units/numbers';
 import { useColors } from '../ui/useColors';
-import { createScale, dropOverlapping } from './chartScales';
+import { dropOverlapping } from './chartScales';
 import { buildBarsPath } from './markPaths';
 import { PlotFrame, PlotHeading, PlotLabel } from './PlotFrame';
 import { PlotBars, PlotLine } from './PlotMarks';

@@ -4,8 +4,6 @@ import { formatCalendarDate, isLongerThanOneDay } from '../../lib/stats/period';
 import { formatDate } from '../../lib/units/dateFormat';
 import { MINUTE_MS } from '../../lib/units/time';
 
-export type Scale = (value: number) => number;
-
 export interface AxisTick {
   timeMs: number;
   label: string;
@@ -17,11 +15,6 @@ const HOURS_PER_TICK = 6;
 const MAX_DAY_TICK_COUNT = 4;
 /** Every time zone's offset is a multiple of this. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
-
-export function createScale(domain: [number, number], range: [number, number]): Scale {
-  const factor = (range[1] - range[0]) / (domain[1] - domain[0] || 1);
-  return (value) => range[0] + (value - domain[0]) * factor;
-}
 
 /** Returns ticks at every sixth hour for one day, and at a few midnights for longer periods. */
 export function listTimeTicks({ period, days, timeZone }: PeriodAnalysis): AxisTick[] {

@@ -1,6 +1,6 @@
 import type { DisplaySettings } from '../../lib/report/recordDescription';
 import type { DaySummary, PeriodAnalysis } from '../../lib/stats/analysis';
-import type { Scale } from './chartScales';
+import type { Scale } from '../../lib/stats/scale';
 
 const MAX_DETAILED_DAY_COUNT = 7;
 

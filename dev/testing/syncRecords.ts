@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createManualReading } from '../../lib/records/manualReading';
 import { toIsoTime } from '../../lib/units/time';
 
 export const START_TIME_MS = Date.parse('2026-03-02T12:00:00Z');
@@ -9,15 +10,7 @@ export function createCarbEntry(grams, atMs = START_TIME_MS) {
 }
 
 export function createReading(valueMgdl, takenAtMs = START_TIME_MS) {
-  return {
-    id: randomUUID(),
-    valueMgdl,
-    source: 'manual',
-    takenAt: toIsoTime(takenAtMs),
-    deviceId: null,
-    meterLimit: null,
-    isTimeEstimated: false,
-  };
+  return createManualReading(randomUUID(), valueMgdl, toIsoTime(takenAtMs));
 }
 
 export function saveCarbEntries(records, entries) {

@@ -4,7 +4,7 @@ import { MINUTE_MS, toIsoTime } from '../../lib/units/time';
 import { captureScreen, expect } from '../support';
 import { getButton } from '../support/dosing';
 
-export const WEEKDAY_SEGMENTS = [
+const WEEKDAY_SEGMENTS = [
   { startHour: 0, rateUh: 0.6 },
   { startHour: 4, rateUh: 0.95 },
   { startHour: 9, rateUh: 0.8 },

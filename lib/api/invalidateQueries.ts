@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { WEARERS_QUERY_KEY } from './queryCache';
 import type { InvalidationEvent } from './types';
 
 /** Refetches the API reads that `event` makes stale. A revoke also drops their cached data. */
@@ -10,10 +11,7 @@ export async function invalidateApiQueries(
   const isWearerEvent = event.type === 'records' || event.type === 'alerts';
   const queryKeys =
     isWearerEvent && event.wearerId
-      ? [
-          ['wearers', 'status'],
-          ['wearers', event.wearerId],
-        ]
+      ? [WEARERS_QUERY_KEY, ['wearers', event.wearerId]]
       : [['wearers'], ['shares']];
 
   await Promise.all(

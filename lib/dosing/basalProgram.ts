@@ -10,7 +10,7 @@ import {
 import { BASAL_HARD_CAP_UH } from './limits';
 
 export const HOURS_PER_DAY = 24;
-export const MAX_PROGRAM_NAME_LENGTH = 40;
+const MAX_PROGRAM_NAME_LENGTH = 40;
 
 /** Returns the rate of the segment that covers `hour`, 0 to 23. */
 export function getSegmentRate(segments: readonly BasalSegment[], hour: number): number {
@@ -20,7 +20,7 @@ export function getSegmentRate(segments: readonly BasalSegment[], hour: number):
 }
 
 /** Returns the 24 rates of a day, from midnight. */
-export function listHourlyRates(segments: readonly BasalSegment[]): number[] {
+function listHourlyRates(segments: readonly BasalSegment[]): number[] {
   return Array.from({ length: HOURS_PER_DAY }, (_, hour) => getSegmentRate(segments, hour));
 }
 

@@ -31,7 +31,7 @@ export interface MeterDownload {
 export const BOND_TIMEOUT_MS = 30 * SECOND_MS;
 export const CONTEXT_TIMEOUT_MS = 2 * SECOND_MS;
 /** The longest silence between the packets of a download. */
-export const PACKET_TIMEOUT_MS = 10 * SECOND_MS;
+const PACKET_TIMEOUT_MS = 10 * SECOND_MS;
 
 const MAX_SERIAL_LENGTH = 100;
 

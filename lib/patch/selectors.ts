@@ -21,7 +21,7 @@ export function selectPatchNowMs(state: PatchClock, nowMs: number): number {
  * While a patch can still deliver, only a time that it has reported counts, so no change of the
  * phone's clock lowers insulin on board.
  */
-export function selectDosingNowMs(state: PatchState, nowMs: number): number {
+function selectDosingNowMs(state: PatchState, nowMs: number): number {
   const reportedMs = state.patch && !hasPatchStopped(state.patch) ? state.patchTimeMs : null;
   return Math.min(nowMs, reportedMs ?? selectPatchNowMs(state, nowMs));
 }

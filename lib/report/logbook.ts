@@ -42,7 +42,7 @@ const RECORD_SET_KEYS = {
   alarms: 'alarms',
 } as const satisfies Record<LogbookTable, keyof RecordSet>;
 
-export function getFilterTables(filter: LogbookFilter): readonly LogbookTable[] {
+function getFilterTables(filter: LogbookFilter): readonly LogbookTable[] {
   return filter === 'all' ? LOGBOOK_TABLES : [filter];
 }
 

@@ -3,6 +3,7 @@ import type { PeriodAnalysis } from '../stats/analysis';
 import { getHourOfDay } from '../stats/calendar';
 import { getGlucoseAxisBounds } from '../stats/glucoseLine';
 import { formatCalendarDate } from '../stats/period';
+import { createScale, type Scale } from '../stats/scale';
 import { VERY_HIGH_MGDL, type PeriodSummary } from '../stats/summary';
 import type { TimeOfDayProfile } from '../stats/timeOfDay';
 import { formatHourOfDay } from '../units/dateFormat';
@@ -22,12 +23,11 @@ const LABEL_ROW_HEIGHT = 18;
 const MAX_DATE_LABEL_COUNT = 14;
 const MAX_BAR_WIDTH = 26;
 
-type Scale = (value: number) => number;
-
 const roundCoordinate = (value: number) => Math.round(value * 10) / 10;
 
-function createScale(min: number, max: number, from: number, to: number): Scale {
-  return (value) => roundCoordinate(from + ((value - min) / (max - min)) * (to - from));
+function createRoundedScale(domain: [number, number], range: [number, number]): Scale {
+  const scale = createScale(domain, range);
+  return (value) => roundCoordinate(scale(value));
 }
 
 function renderGridLine(y: number, label: string): Markup {
@@ -37,7 +37,7 @@ function renderGridLine(y: number, label: string): Markup {
 
 function createGlucoseAxis(summary: PeriodSummary, unit: GlucoseUnit, bottom: number) {
   const { minMgdl, maxMgdl } = getGlucoseAxisBounds(summary);
-  const toY = createScale(minMgdl, maxMgdl, bottom, PLOT_TOP);
+  const toY = createRoundedScale([minMgdl, maxMgdl], [bottom, PLOT_TOP]);
   const bandHeight = roundCoordinate(toY(RANGE_LOW_MGDL) - toY(RANGE_HIGH_MGDL));
   const ticksMgdl = new Set([RANGE_LOW_MGDL, RANGE_HIGH_MGDL, VERY_HIGH_MGDL, maxMgdl]);
   const axis = markup`<rect class="band" x="${PLOT_LEFT}" y="${toY(RANGE_HIGH_MGDL)}"
@@ -76,9 +76,12 @@ export function renderDayChart(
   unit: GlucoseUnit,
 ): Markup {
   const { toY, axis } = createGlucoseAxis(summary, unit, DAY_GLUCOSE_BOTTOM);
-  const toX = createScale(0, days.length, PLOT_LEFT, PLOT_LEFT + PLOT_WIDTH);
+  const toX = createRoundedScale([0, days.length], [PLOT_LEFT, PLOT_LEFT + PLOT_WIDTH]);
   const maxInsulinU = Math.ceil(Math.max(1, ...days.map((day) => day.insulinU)) / 10) * 10;
-  const toBarHeight = createScale(0, maxInsulinU, 0, DAY_INSULIN_BOTTOM - DAY_INSULIN_TOP);
+  const toBarHeight = createRoundedScale(
+    [0, maxInsulinU],
+    [0, DAY_INSULIN_BOTTOM - DAY_INSULIN_TOP],
+  );
   const barWidth = roundCoordinate(Math.min(MAX_BAR_WIDTH, (0.7 * PLOT_WIDTH) / days.length));
   const labelStep = Math.ceil(days.length / MAX_DATE_LABEL_COUNT);
   const markSize = getMarkSize(summary.readingCount);
@@ -112,7 +115,7 @@ export function renderTimeOfDayChart(
   unit: GlucoseUnit,
 ): Markup {
   const { toY, axis } = createGlucoseAxis(summary, unit, TIME_OF_DAY_BOTTOM);
-  const toX = createScale(0, 24, PLOT_LEFT, PLOT_LEFT + PLOT_WIDTH);
+  const toX = createRoundedScale([0, 24], [PLOT_LEFT, PLOT_LEFT + PLOT_WIDTH]);
   const boxes = blocks.map(({ startHour, endHour, quartiles }) => {
     if (!quartiles) return null;
     const [left, right] = [toX(startHour + 0.1), toX(endHour - 0.1)];

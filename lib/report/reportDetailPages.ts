@@ -12,7 +12,7 @@ import { GLUCOSE_LEGEND, renderTimeOfDayChart } from './reportCharts';
 import { getDisplaySettings, type ReportInput } from './reportInput';
 
 /** About 30 printed pages. The CSV has no limit. */
-export const MAX_LOGBOOK_ENTRIES = 3000;
+const MAX_LOGBOOK_ENTRIES = 3000;
 
 function renderTimeOfDay({ summary, timeZone }: PeriodAnalysis, { unit }: ReportInput): Markup {
   if (summary.readingCount === 0) return markup``;

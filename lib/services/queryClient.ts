@@ -1,8 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode, isTransientError } from '../api/apiError';
-
-const MAX_RETRY_COUNT = 1;
+import { hasErrorCode } from '../api/apiError';
+import { DEFAULT_QUERY_OPTIONS } from '../api/queryCache';
 
 export function createQueryClient(): QueryClient {
   const queryCache = new QueryCache({
@@ -15,16 +14,6 @@ export function createQueryClient(): QueryClient {
       if (wearerId !== 'status') void queryClient.resetQueries({ queryKey: [scope, 'status'] });
     },
   });
-  const queryClient = new QueryClient({
-    queryCache,
-    defaultOptions: {
-      // SQLite works offline, and an API call must fail there instead of pausing.
-      queries: {
-        networkMode: 'always',
-        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
+  const queryClient = new QueryClient({ queryCache, defaultOptions: DEFAULT_QUERY_OPTIONS });
   return queryClient;
 }

@@ -2,9 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '../api/apiError';
 import type { ApiClient } from '../api/client';
+import { removeUnlistedWearers } from '../api/queryCache';
 import type { WearerStatus } from '../api/types';
-
-export const WEARERS_QUERY_KEY = ['wearers', 'status'];
 
 /**
  * Reads the wearers who share with the guardian, and drops the cached reads of any other wearer:
@@ -19,10 +18,6 @@ export async function readWearers(
     if (hasErrorCode(error, 'forbidden')) return [];
     throw error;
   });
-  const retainedKeys = new Set<unknown>([WEARERS_QUERY_KEY[1], ...wearers.map(({ id }) => id)]);
-  queryClient.removeQueries({
-    queryKey: ['wearers'],
-    predicate: ({ queryKey }) => !retainedKeys.has(queryKey[1]),
-  });
+  removeUnlistedWearers(queryClient, wearers);
   return wearers;
 }

@@ -39,7 +39,7 @@ export function getBolusTotalU(bolus: Bolus): number {
   return bolus.isUnconfirmed ? bolus.requestedU : bolus.deliveredU;
 }
 
-export function toTimeRange({ start, end }: Period): TimeRange {
+function toTimeRange({ start, end }: Period): TimeRange {
   return { startMs: start.getTime(), endMs: end.getTime() };
 }
 

@@ -36,7 +36,7 @@ export interface PeriodSummary {
   noDeliveryMs: number;
 }
 
-export function getGlucoseBand(valueMgdl: number): GlucoseBand {
+function getGlucoseBand(valueMgdl: number): GlucoseBand {
   if (valueMgdl < VERY_LOW_MGDL) return 'veryLow';
   if (valueMgdl < RANGE_LOW_MGDL) return 'low';
   if (valueMgdl <= RANGE_HIGH_MGDL) return 'inRange';

@@ -1,7 +1,7 @@
 import type { GlucoseReading, GlucoseUnit, Settings } from '../api/types';
 import { formatNumber, parseNumberField, type NumberRules, type ParseResult } from './numbers';
 
-export const MGDL_PER_MMOL = 18;
+const MGDL_PER_MMOL = 18;
 export const MIN_GLUCOSE_MGDL = 20;
 export const MAX_GLUCOSE_MGDL = 600;
 export const VERY_LOW_MGDL = 54;
@@ -9,6 +9,11 @@ export const RANGE_LOW_MGDL = 70;
 export const RANGE_HIGH_MGDL = 180;
 
 export const GLUCOSE_UNIT_LABELS: Record<GlucoseUnit, string> = { mgdl: 'mg/dL', mmol: 'mmol/L' };
+
+export const GLUCOSE_UNIT_OPTIONS = (['mgdl', 'mmol'] as const).map((value) => ({
+  value,
+  label: GLUCOSE_UNIT_LABELS[value],
+}));
 
 export type GlucoseLevel = 'low' | 'inRange' | 'high';
 

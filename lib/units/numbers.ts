@@ -28,7 +28,7 @@ export function isMultipleOfStep(value: number, step: number): boolean {
 }
 
 /** Returns the user's text for why `parseDecimalInput` refused `text`. */
-export function describeMalformedNumber(text: string): string {
+function describeMalformedNumber(text: string): string {
   const trimmedText = text.trim();
   if (trimmedText === '') return 'Enter a number.';
   if (/^[-−]/.test(trimmedText)) return 'This can’t be negative.';

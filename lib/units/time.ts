@@ -4,7 +4,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** A reading or status older than this is shown as old. */
-export const STALE_AGE_MS = 15 * MINUTE_MS;
+const STALE_AGE_MS = 15 * MINUTE_MS;
 
 export function toIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();

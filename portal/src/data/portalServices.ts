@@ -1,15 +1,19 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode, isTransientError } from '../../../lib/api/apiError';
+import { hasErrorCode } from '../../../lib/api/apiError';
 import { createApiClient } from '../../../lib/api/client';
 import { invalidateApiQueries } from '../../../lib/api/invalidateQueries';
+import {
+  DEFAULT_QUERY_OPTIONS,
+  removeUnlistedWearers,
+  WEARERS_QUERY_KEY,
+} from '../../../lib/api/queryCache';
 import { createRealtimeConnection, type RealtimeOptions } from '../../../lib/api/realtime';
 import type { ApiClientOptions } from '../../../lib/api/transport';
 import type { WearerStatus } from '../../../lib/api/types';
 
 const TOKEN_KEY = 'kindose.token';
-export const WEARERS_QUERY_KEY = ['wearers', 'status'];
 
 export interface PortalOptions
   extends
@@ -28,38 +32,26 @@ export type PortalServices = ReturnType<typeof createPortalServices>;
 
 /** Creates a cache that holds a wearer's data only while the server lists them as readable. */
 function createQueryClient(): QueryClient {
-  function removeUnlistedWearers() {
-    const wearers = queryClient.getQueryData<WearerStatus[]>(WEARERS_QUERY_KEY) ?? [];
-    const retainedKeys: unknown[] = ['status', ...wearers.map((wearer) => wearer.id)];
-    queryClient.removeQueries({
-      queryKey: ['wearers'],
-      predicate: ({ queryKey }) => !retainedKeys.includes(queryKey[1]),
-    });
+  function pruneCache() {
+    removeUnlistedWearers(
+      queryClient,
+      queryClient.getQueryData<WearerStatus[]>(WEARERS_QUERY_KEY) ?? [],
+    );
   }
 
   const queryCache = new QueryCache({
     onSuccess(_data, { queryKey }) {
-      if (queryKey[1] === 'status') removeUnlistedWearers();
+      if (queryKey[1] === 'status') pruneCache();
     },
     onError(error, { queryKey }) {
       if (!hasErrorCode(error, 'forbidden')) return;
       queryClient.setQueryData<WearerStatus[]>(WEARERS_QUERY_KEY, (wearers) =>
         wearers?.filter((wearer) => wearer.id !== queryKey[1]),
       );
-      removeUnlistedWearers();
+      pruneCache();
     },
   });
-  const queryClient = new QueryClient({
-    queryCache,
-    defaultOptions: {
-      // Without it, an offline browser would show loading forever instead of the error.
-      mutations: { networkMode: 'always' },
-      queries: {
-        networkMode: 'always',
-        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
-      },
-    },
-  });
+  const queryClient = new QueryClient({ queryCache, defaultOptions: DEFAULT_QUERY_OPTIONS });
   return queryClient;
 }
 

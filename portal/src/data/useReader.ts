@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { WEARERS_QUERY_KEY } from './portalServices';
+import { WEARERS_QUERY_KEY } from '../../../lib/api/queryCache';
 import { usePollIntervalMs, usePortal } from './usePortal';
 
 /** Loads who is signed in, whom they may read and, for a guardian, their own unit. */
