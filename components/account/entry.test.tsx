@@ -12,15 +12,10 @@ function fillFields(textsByLabel) {
   }
 }
 
-async function pressButton(app, name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await app.advanceClock(0);
-}
-
 async function signUp(app, roleLabel) {
   if (roleLabel) fireEvent.press(screen.getByRole('radio', { name: roleLabel }));
   fillFields({ Name: 'Mia', Email: ' Mia@Example.com ', Password: FAKE_PASSWORD });
-  await pressButton(app, 'Create account');
+  await app.pressControl('Create account');
 }
 
 function renderWithUndeterminedPermissions() {
@@ -53,7 +48,7 @@ test.each([
 ])('after sign-up as "%s", Continue asks for %j and opens Home', async (roleLabel, names) => {
   const app = await renderWithUndeterminedPermissions();
   await signUp(app, roleLabel);
-  await pressButton(app, 'Continue');
+  await app.pressControl('Continue');
 
   expect(app.adapters.permissions.requestedNames).toEqual(names);
   expect(screen).toHavePathname('/');
@@ -63,8 +58,8 @@ test('a refused permission says what it costs, and links to system settings', as
   const app = await renderWithUndeterminedPermissions();
   app.adapters.permissions.refusedNames.add('location');
   await signUp(app, 'I wear a patch');
-  await pressButton(app, 'Allow: Bluetooth and location');
-  await pressButton(app, 'Open settings: Bluetooth and location');
+  await app.pressControl('Allow: Bluetooth and location');
+  await app.pressControl('Open settings: Bluetooth and location');
 
   expect(screen.getByText(/patch and meter stay locked/)).toBeOnTheScreen();
   expect(app.adapters.permissions.settingsOpenCount).toBe(1);
@@ -74,7 +69,7 @@ test('sign-in says when the server is unreachable', async () => {
   const app = await renderApp({ route: '/sign-in', beforeStart: addMia });
   app.server.setReachable(false);
   fillFields({ Email: 'mia@example.com', Password: FAKE_PASSWORD });
-  await pressButton(app, 'Sign in');
+  await app.pressControl('Sign in');
 
   expect(screen.getByText(/Can’t reach Kindose/)).toBeOnTheScreen();
 });
@@ -86,7 +81,7 @@ test('an ended login opens sign-in, from which the same account resumes', async 
   expect(screen.getByText('Your alerts are paused')).toBeOnTheScreen();
 
   fillFields({ Password: FAKE_PASSWORD });
-  await pressButton(app, 'Sign in');
+  await app.pressControl('Sign in');
   expect(screen).toHavePathname('/');
 });
 
@@ -98,16 +93,16 @@ test('sign-out warns about records that are not uploaded', async () => {
       server.getFault = ({ route }) => (route === 'post /sync' ? 'unreachable' : null);
     },
   });
-  await pressButton(app, 'Sign out');
+  await app.pressControl('Sign out');
 
   expect(screen.getByText('1 record not uploaded yet')).toBeOnTheScreen();
 });
 
 test('sign-out erases the phone’s records when asked to', async () => {
   const app = await renderApp({ role: 'wearer', route: '/account' });
-  await pressButton(app, 'Sign out');
+  await app.pressControl('Sign out');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Erase my records from this phone' }));
-  await pressButton(app, 'Sign out and erase');
+  await app.pressControl('Sign out and erase');
 
   expect(app.adapters.databases.listNames()).toEqual([]);
 });
@@ -117,7 +112,7 @@ test('deletion needs the typed word', async () => {
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
   fillFields({ 'Type DELETE to confirm': 'delete ' });
-  await pressButton(app, 'Delete my account');
+  await app.pressControl('Delete my account');
   expect(app.server.data.users).toEqual([]);
   expect(screen).toHavePathname('/sign-up');
 });

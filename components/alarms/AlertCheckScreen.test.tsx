@@ -21,11 +21,6 @@ async function openAlertCheck(
   await app.advanceClock(0);
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await app.advanceClock(0);
-}
-
 it.each([
   [{ isSoundEnabled: false }, 'Sound', 'notifications'],
   [{ canBypassDoNotDisturb: false }, 'Do Not Disturb', 'do_not_disturb'],
@@ -33,7 +28,7 @@ it.each([
   [{ isBatteryUnrestricted: false }, 'Battery limits', 'battery'],
 ])('opens the setting for %j', async (capabilities, buttonName, expectedPage) => {
   await openAlertCheck('guardian', capabilities);
-  await pressControl(buttonName);
+  await app.pressControl(buttonName);
   expect(app.adapters.notifications.openedSettingsPages).toEqual([expectedPage]);
 });
 
@@ -41,7 +36,7 @@ it('opens the app’s settings when notifications are denied', async () => {
   await openAlertCheck('wearer', {}, ({ permissions }) =>
     permissions.setStatus('notifications', 'denied'),
   );
-  await pressControl('Notifications');
+  await app.pressControl('Notifications');
   expect(app.adapters.permissions.settingsOpenCount).toBe(1);
 });
 
@@ -57,20 +52,20 @@ it('checks again on returning from the settings', async () => {
 
 it('sounds a wearer’s delayed test until it is ended', async () => {
   await openAlertCheck('wearer');
-  await pressControl('In 15 s', 'radio');
-  await pressControl('Sound a test alarm');
+  await app.pressControl('In 15 s', 'radio');
+  await app.pressControl('Sound a test alarm');
   expect(screen.getByText('Sounds in 15 s')).toBeOnTheScreen();
   await app.advanceClock(15 * SECOND_MS);
   expect(app.adapters.alarmSound.isRunning).toBe(true);
   await app.advanceClock(SECOND_MS);
-  await pressControl('End test');
+  await app.pressControl('End test');
   expect(app.adapters.alarmSound.isRunning).toBe(false);
 });
 
 it('sends a guardian’s test through the server and reports its arrival', async () => {
   await openAlertCheck('guardian');
-  await pressControl('In 1 min', 'radio');
-  await pressControl('Send me a test alert');
+  await app.pressControl('In 1 min', 'radio');
+  await app.pressControl('Send me a test alert');
   expect(app.server.requests).toContainEqual({
     route: 'post /test-alerts',
     body: { delaySec: 60 },
@@ -88,9 +83,9 @@ it('sends a wearer’s test to their guardians once on a double tap, and shows i
       void server.addActiveShare(account, server.addAccount('guardian', 'Dana')),
   });
   await app.advanceClock(0);
-  await pressControl('Send a test alert');
+  await app.pressControl('Send a test alert');
   fireEvent.press(screen.getByRole('button', { name: 'Send test' }));
-  await pressControl('Send test');
+  await app.pressControl('Send test');
   expect(app.server.requests.filter(({ route }) => route === 'post /test-alerts')).toHaveLength(1);
   expect(await screen.findByText('Sent, not opened yet')).toBeOnTheScreen();
 });

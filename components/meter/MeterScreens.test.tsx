@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeMeter } from '../../dev/fakes/meter/FakeMeter';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -15,11 +15,6 @@ function addMeter({ adapters }) {
   adapters.bluetooth.addPeripheral(meter);
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await app.advanceClock(0);
-}
-
 describe('pairing', () => {
   beforeEach(async () => {
     app = await renderApp({ role: 'wearer', route: '/meter/pair', beforeStart: addMeter });
@@ -27,24 +22,24 @@ describe('pairing', () => {
   });
 
   it('pairs a found meter and counts its readings', async () => {
-    await pressButton(/Meter 3C9D/);
+    await app.pressControl(/Meter 3C9D/);
     expect(screen.getByText('1 reading added to your history.')).toBeOnTheScreen();
   });
 
   it('explains a timeout and pairs on the next attempt', async () => {
     meter.configure({ isInRange: false });
-    await pressButton(/Meter 3C9D/);
+    await app.pressControl(/Meter 3C9D/);
     await app.advanceClock(BOND_TIMEOUT_MS);
     expect(screen.getByText(/more than 30 seconds/)).toBeOnTheScreen();
     meter.configure({ isInRange: true });
-    await pressButton('Try again');
+    await app.pressControl('Try again');
     expect(screen.getByRole('heading', { name: 'Your meter is paired' })).toBeOnTheScreen();
   });
 
   it('pairs nothing after Cancel', async () => {
     meter.configure({ isInRange: false });
-    await pressButton(/Meter 3C9D/);
-    await pressButton('Cancel');
+    await app.pressControl(/Meter 3C9D/);
+    await app.pressControl('Cancel');
     meter.configure({ isInRange: true });
     await app.advanceClock(0);
     expect(screen.getByRole('heading', { name: 'Find your meter' })).toBeOnTheScreen();
@@ -79,8 +74,8 @@ describe('details', () => {
   });
 
   it('forgets the meter after a confirmation', async () => {
-    await pressButton('Forget meter');
-    await pressButton('Forget');
+    await app.pressControl('Forget meter');
+    await app.pressControl('Forget');
     expect(screen.getByRole('heading', { name: 'No meter paired' })).toBeOnTheScreen();
   });
 });

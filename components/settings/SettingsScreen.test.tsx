@@ -5,15 +5,10 @@ import { renderApp } from '../../dev/testing/renderApp';
 
 let app;
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await app.advanceClock(0);
-}
-
 async function editSetting(label, text) {
-  await pressButton(new RegExp(`^${label}:`));
+  await app.pressControl(new RegExp(`^${label}:`));
   fireEvent.changeText(screen.getByLabelText(/^New value/), text);
-  await pressButton('Save');
+  await app.pressControl('Save');
 }
 
 const getUploadedSettings = () => app.server.getRecords(app.account.id).settings;
@@ -38,11 +33,11 @@ test('saves and uploads a value typed with a decimal comma', async () => {
 
 test('raises a maximum only after a confirmation', async () => {
   await editSetting('Maximum bolus', '15');
-  await pressButton('Raise to 15 U');
+  await app.pressControl('Raise to 15 U');
   expect(getUploadedSettings().maxBolus).toBe(10);
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Yes, allow up to 15 U' }));
-  await pressButton('Raise to 15 U');
+  await app.pressControl('Raise to 15 U');
   expect(getUploadedSettings().maxBolus).toBe(15);
 });
 

@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { ServicesProvider } from '../../components/hooks/useServices';
@@ -70,7 +70,13 @@ export async function renderApp({
     // TanStack Query announces results through a zero timeout, and the router fakes Jest's timers.
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
-  await advanceClock(0);
 
-  return { ...app, advanceClock };
+  /** Presses the control with this accessible name, then renders what follows from it. */
+  async function pressControl(name: string | RegExp, controlRole = 'button') {
+    fireEvent.press(screen.getByRole(controlRole, { name }));
+    await advanceClock(0);
+  }
+
+  await advanceClock(0);
+  return { ...app, advanceClock, pressControl };
 }
