@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { expect, type CDPSession, type Page } from '@playwright/test';
 
+import { expectLabelledControls } from './accessibility';
 import { ROOT_DIRECTORY } from './baseConfig';
 import { getSimulator } from './simulator';
 
@@ -60,7 +61,10 @@ export async function savePage(page: Page, name: string, variant: string, isFull
   });
 }
 
-/** Saves the app's current state in both themes, on a phone with a notch and a home indicator. */
+/**
+ * Saves the app's current state in both themes, on a phone with a notch and a home indicator, and
+ * checks that its controls are labelled.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -71,6 +75,7 @@ export async function captureScreen(
     await applyColorScheme(page, colorScheme);
     await savePage(page, name, colorScheme);
   }
+  await expectLabelledControls(page, name);
   if (!hasVariants) return;
 
   await emulatePhone(page, SMALL_PHONE);
