@@ -1,7 +1,6 @@
 import type { ApiClient } from '../../lib/api/client';
 import type { TableRecord } from '../../lib/api/types';
-
-const MAX_BATCH_SIZE = 500;
+import { MAX_BATCH_SIZE } from '../../lib/sync/syncQueue';
 
 /** Uploads through /sync with a wearer's phone login. Throws when a record is rejected. */
 export async function uploadRecords(api: ApiClient, records: TableRecord[]): Promise<void> {

@@ -3,7 +3,7 @@ import { openRecordStore } from './recordStore';
 import { saveSyncResults } from './syncQueries';
 
 // Alarms and doses wait in the same queue as this statement.
-it('stores verdicts without scanning the records table', async () => {
+it('stores sync results without scanning the records table', async () => {
   const records = await openRecordStore(new FakeDatabases(), 'mia');
   const planSteps = [];
 

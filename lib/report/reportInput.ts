@@ -21,7 +21,7 @@ export interface ReportInput {
 }
 
 export function getDisplaySettings(
-  settings: RecordSet['settings'],
+  settings: DisplaySettings | null,
   unit: GlucoseUnit,
 ): DisplaySettings {
   const { lowAlert, highAlert, timeZone } = settings ?? DEFAULT_SETTINGS;

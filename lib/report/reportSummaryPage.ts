@@ -9,14 +9,14 @@ import {
   GLUCOSE_BANDS,
   type Figure,
 } from '../stats/figures';
-import { formatDate, formatHourOfDay, formatTime } from '../units/dateFormat';
+import { formatDate, formatHourOfDay, formatShortDateTime } from '../units/dateFormat';
 import {
   formatGlucose,
   formatReadingValue,
   GLUCOSE_UNIT_LABELS,
   RANGE_LOW_MGDL,
 } from '../units/glucose';
-import { formatDose, formatRateValue } from '../units/insulin';
+import { formatDose, formatRate, formatRateValue } from '../units/insulin';
 import { formatCount, formatNumber } from '../units/numbers';
 import { formatDuration, isStale, MINUTE_MS } from '../units/time';
 import { markup, renderTable, type Markup } from './markup';
@@ -27,10 +27,6 @@ import type { ReportInput } from './reportInput';
 /** These limits keep the summary on one page of Letter paper. */
 const MAX_LISTED_LOWS = 12;
 const MAX_LISTED_GAPS = 6;
-
-function formatDayAndTime(timeMs: number, timeZone: string): string {
-  return `${formatDate(timeMs, 'date', timeZone)}, ${formatTime(timeMs, timeZone)}`;
-}
 
 /** Returns the `count` items of lowest rank, in their original order. */
 function selectLowestRanked<Item>(items: Item[], count: number, getRank: (item: Item) => number) {
@@ -48,7 +44,7 @@ function renderFigure(label: string, { value, unit }: Omit<Figure, 'label'>, not
 /** After the last sync the timeline assumes the program, and then a patch that expired. */
 function describeMissingSync({ period, timeZone }: PeriodAnalysis, { lastSyncAt }: ReportInput) {
   if (!lastSyncAt || !isStale(lastSyncAt, period.end.getTime())) return null;
-  const timeText = formatDayAndTime(Date.parse(lastSyncAt), timeZone);
+  const timeText = formatShortDateTime(Date.parse(lastSyncAt), timeZone);
   return `The phone last synced ${timeText}: later entries are missing, and later basal is assumed.`;
 }
 
@@ -95,7 +91,7 @@ function renderLows({ summary, timeZone }: PeriodAnalysis, { unit }: ReportInput
   if (lows.length === 0) return markup`<p>None recorded.</p>`;
   const listedLows = selectLowestRanked(lows, MAX_LISTED_LOWS, (reading) => reading.valueMgdl);
   const items = listedLows.map(
-    (reading) => markup`<li><span>${formatDayAndTime(reading.timeMs, timeZone)}</span>
+    (reading) => markup`<li><span>${formatShortDateTime(reading.timeMs, timeZone)}</span>
       <b>${formatReadingValue(reading, unit)}</b></li>`,
   );
   return markup`<ul class="pairs two-columns">${items}</ul>
@@ -108,7 +104,7 @@ function renderDeliveryGaps({ summary, timeZone }: PeriodAnalysis): Markup {
   if (summary.noDeliveryMs < MINUTE_MS) return markup`<p>None. The patch delivered throughout.</p>`;
   const gaps = basal.filter((step) => step.rateUh === 0 && step.endMs - step.startMs >= MINUTE_MS);
   const items = selectLowestRanked(gaps, MAX_LISTED_GAPS, (gap) => gap.startMs - gap.endMs).map(
-    (gap) => markup`<li><span>From ${formatDayAndTime(gap.startMs, timeZone)}</span>
+    (gap) => markup`<li><span>From ${formatShortDateTime(gap.startMs, timeZone)}</span>
       <b>${formatDuration(gap.endMs - gap.startMs)}</b></li>`,
   );
   const noteText = `The ${MAX_LISTED_GAPS} longest of ${gaps.length} gaps are listed.`;
@@ -128,7 +124,7 @@ function renderSettings(settings: Settings | null, { unit }: ReportInput): Marku
     Sensitivity: sensitivity && `${formatGlucose(sensitivity, unit)}/U`,
     'Insulin action': `${formatNumber(settings.insulinActionHours)} h`,
     'Max bolus': formatDose(settings.maxBolus),
-    'Max basal': `${formatRateValue(settings.maxBasal)} U/h`,
+    'Max basal': formatRate(settings.maxBasal),
     'Low alert': formatGlucose(settings.lowAlert, unit),
     'High alert': formatGlucose(settings.highAlert, unit),
   }).map(([label, value]) => markup`<li><span>${label}</span><b>${value ?? 'Not set'}</b></li>`);

@@ -48,6 +48,11 @@ export function formatTime(time: TimeInput, timeZone?: string): string {
   return formatDate(time, 'time', timeZone);
 }
 
+/** "Jan 10, 1:38 PM" */
+export function formatShortDateTime(time: TimeInput, timeZone?: string): string {
+  return `${formatDate(time, 'date', timeZone)}, ${formatTime(time, timeZone)}`;
+}
+
 /** Formats an hour of the day, 0 to 24: "6 AM". */
 export function formatHourOfDay(hour: number): string {
   return formatDate(Date.UTC(2000, 0, 1, hour), 'hour', 'UTC');
@@ -67,6 +72,5 @@ export function formatRelativeDay(time: TimeInput, nowMs: number, timeZone?: str
 /** Formats the time alone for today, and with its date otherwise. */
 export function formatRecentTime(time: TimeInput, nowMs: number, timeZone?: string): string {
   const isToday = formatRelativeDay(time, nowMs, timeZone) === 'Today';
-  const clockTime = formatTime(time, timeZone);
-  return isToday ? clockTime : `${formatDate(time, 'date', timeZone)}, ${clockTime}`;
+  return isToday ? formatTime(time, timeZone) : formatShortDateTime(time, timeZone);
 }

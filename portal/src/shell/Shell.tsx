@@ -4,7 +4,7 @@ import { Navigate, Outlet, ScrollRestoration } from 'react-router';
 
 import { groupRecords, toTableRecords } from '../../../lib/api/recordSet';
 import type { GlucoseUnit, WearerStatus } from '../../../lib/api/types';
-import { toSupportedTimeZone } from '../../../lib/units/dateFormat';
+import { getDisplaySettings } from '../../../lib/report/reportInput';
 import { DEFAULT_SETTINGS } from '../../../lib/units/defaultSettings';
 import { useReader } from '../data/useReader';
 import { useViewParameters } from '../data/useViewParameters';
@@ -26,9 +26,8 @@ interface WearerOutletProps {
 
 function WearerProvider({ wearer, guardianUnit, loadedAtMs }: WearerProviderProps) {
   const wearerSettings = groupRecords(toTableRecords(wearer.records)).settings ?? DEFAULT_SETTINGS;
-  const { lowAlert, highAlert } = wearerSettings;
-  const timeZone = toSupportedTimeZone(wearerSettings.timeZone);
   const unit = guardianUnit ?? wearerSettings.unit;
+  const { lowAlert, highAlert, timeZone } = getDisplaySettings(wearerSettings, unit);
   // The status changes every minute; a new settings object would redraw every chart with it.
   const settings = useMemo(
     () => ({ unit, lowAlert, highAlert, timeZone }),
