@@ -13,7 +13,7 @@ interface CaptureOptions {
 
 const STANDARD_PHONE = { width: 390, height: 844, top: 47, bottom: 34 };
 const SMALL_PHONE = { width: 320, height: 568, top: 20, bottom: 0 };
-const LARGE_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
 
 /** An override lasts as long as its session, so each page keeps one. */
 const sessions = new WeakMap<Page, CDPSession>();
@@ -83,7 +83,7 @@ export async function captureScreen(
   await emulatePhone(page, STANDARD_PHONE);
 
   const simulator = getSimulator(page);
-  await simulator.configurePhone({ textScale: LARGE_TEXT_SCALE });
+  await simulator.configurePhone({ textScale: MAX_TEXT_SCALE });
   await savePage(page, name, 'large-text');
   await simulator.configurePhone({ textScale: null });
 }

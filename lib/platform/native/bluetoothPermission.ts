@@ -5,7 +5,7 @@ import type { KeyValueStorage, PermissionStatus } from '../types';
 import type { BleManagerProvider } from './bleManagerProvider';
 
 /** Neither system tells "never asked" from "refused" without showing its prompt. */
-const WAS_REQUESTED_KEY = 'kindose.bluetoothPermissionRequested';
+const WAS_REQUESTED_KEY = 'bluetooth-permission-requested.v1';
 const ANDROID_12_API_LEVEL = 31;
 
 export interface Permission {
