@@ -49,7 +49,10 @@ export function SuggestionCard({ form }: { form: BolusForm }) {
           value={`${correctionU < 0 ? '−' : '+'} ${formatDose(Math.abs(correctionU))}`}
         />
       )}
-      <LabelledValue label="Insulin on board" value={`− ${formatDose(insulinOnBoardU)}`} />
+      <LabelledValue
+        label="Insulin on board"
+        value={`${insulinOnBoardU > 0 ? '− ' : ''}${formatDose(insulinOnBoardU)}`}
+      />
       <View style={styles.divider}>
         <Divider />
       </View>

@@ -6,7 +6,7 @@ import { selectBasalStatus, selectInsulinOnBoard } from '../../lib/patch/selecto
 import type { PatchState } from '../../lib/patch/types';
 import type { ColorName } from '../../lib/theme/colors';
 import { radius, spacing } from '../../lib/theme/metrics';
-import { formatTime } from '../../lib/units/dateFormat';
+import { formatRecentTime } from '../../lib/units/dateFormat';
 import { formatDose, formatRateValue } from '../../lib/units/insulin';
 import { formatNumber } from '../../lib/units/numbers';
 import { isStale } from '../../lib/units/time';
@@ -63,10 +63,11 @@ function describeInsulinOnBoard(state: PatchState, nowMs: number): TileContent {
   if (!lastBolus) return { value, note: 'No recent bolus' };
   // The figure does not decay past the patch's last status.
   if (patch && isStale(getLastStatusAt(patch), nowMs)) {
-    return { value, note: `As of ${formatTime(getLastStatusAt(patch))}`, color: 'secondary' };
+    const statusTime = formatRecentTime(getLastStatusAt(patch), nowMs);
+    return { value, note: `As of ${statusTime}`, color: 'secondary' };
   }
   const lastDose = formatDose(getCountedUnits(lastBolus));
-  return { value, note: `Last ${lastDose}, ${formatTime(lastBolus.startedAt)}` };
+  return { value, note: `Last ${lastDose}, ${formatRecentTime(lastBolus.startedAt, nowMs)}` };
 }
 
 function describeBasalNow(state: PatchState, nowMs: number): TileContent {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS, SECOND_MS } from '../../lib/units/time';
+import { createBolus } from '../../lib/stats/testing/recordBuilders';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../lib/units/time';
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { startPhone } from '../../dev/testing/patchHarness';
 import { getButton, renderWearer } from '../../dev/testing/renderWearer';
@@ -32,6 +33,18 @@ test('cancels a running bolus', async () => {
   await app.advanceClock(20 * SECOND_MS);
   await app.press('Cancel bolus');
   expect(getButton(/^Insulin on board: 0.5 units, Last 0.5 U/)).toBeVisible();
+});
+
+test('dates a last bolus from an earlier day', async () => {
+  const app = await renderWearer({ isPaired: false });
+  const startedMs = app.adapters.clock.getTimeMs();
+  const { payload } = createBolus(startedMs, 1, { source: 'injection' });
+  await app.perform(() =>
+    app.wearer.records.transact((transaction) => transaction.saveRecord('boluses', payload)),
+  );
+  app.adapters.clock.shiftWallClock(DAY_MS);
+  await app.advanceClock(MINUTE_MS);
+  expect(getButton(/^Insulin on board: .* Last 1 U, Mar \d, /)).toBeVisible();
 });
 
 test('locks Bolus while location is denied', async () => {
