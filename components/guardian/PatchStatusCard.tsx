@@ -65,18 +65,26 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
       <MetricRow>
         <MetricPair>
           <Metric
+            variant="body"
             label="On board"
             value={formatNumber(onBoardU)}
             unit="U"
             color={isOnBoardStale ? 'secondary' : 'text'}
           />
           {patch && (
-            <Metric label="Basal" value={formatRateValue(rateUh)} unit="U/h" color={color} />
+            <Metric
+              variant="body"
+              label="Basal"
+              value={formatRateValue(rateUh)}
+              unit="U/h"
+              color={color}
+            />
           )}
         </MetricPair>
         <MetricPair>
           {patch && patch.reservoirU !== null && (
             <Metric
+              variant="body"
               label="Reservoir"
               value={formatReservoir(patch.reservoirU).replace(' U', '')}
               unit="U"
@@ -84,7 +92,13 @@ export function PatchStatusCard({ wearer, isServerReachable }: PatchStatusCardPr
             />
           )}
           {patch && patch.batteryPct !== null && (
-            <Metric label="Battery" value={formatNumber(patch.batteryPct)} unit="%" color={color} />
+            <Metric
+              variant="body"
+              label="Battery"
+              value={formatNumber(patch.batteryPct)}
+              unit="%"
+              color={color}
+            />
           )}
         </MetricPair>
       </MetricRow>

@@ -1,6 +1,6 @@
 import type { GlucoseUnit } from '../../lib/api/types';
 import { describeAlert } from '../../lib/sharing/alertText';
-import { listOpenDangers } from '../../lib/sharing/dangers';
+import { listOpenDangers, sortAlertsNewestFirst } from '../../lib/sharing/dangers';
 import { selectTodayEntries } from '../../lib/sharing/insulinStatus';
 import type { WearerSnapshot } from '../../lib/sharing/wearerSnapshot';
 import { formatTime } from '../../lib/units/dateFormat';
@@ -100,7 +100,7 @@ function AlertList({ wearer, unit }: WearerSectionProps) {
     <>
       <SectionHeader title="Alerts" />
       <RowGroup>
-        {wearer.alerts.map((alert) => {
+        {sortAlertsNewestFirst(wearer.alerts).map((alert) => {
           const { timeText, ...rowProps } = describeAlert(alert, context);
           return <Row key={alert.id} {...rowProps} trailing={timeText} />;
         })}

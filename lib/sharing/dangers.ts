@@ -18,15 +18,16 @@ function getRaisedMs({ alarm, createdAt }: Alert): number {
   return Date.parse(alarm?.raisedAt ?? createdAt);
 }
 
+/** The server lists alerts by arrival, so those that were uploaded together have any order. */
+export function sortAlertsNewestFirst(alerts: readonly Alert[]): Alert[] {
+  return [...alerts].sort((left, right) => getRaisedMs(right) - getRaisedMs(left));
+}
+
 /** Returns every wearer's open dangers: lows first, then the newest. */
 export function listOpenDangers(wearers: readonly WearerSnapshot[]): Danger[] {
   const dangersByKey = new Map<string, Danger>();
   for (const wearer of wearers) {
-    // Alarms that were uploaded together can be listed in any order.
-    const newestFirst = [...wearer.alerts].sort(
-      (left, right) => getRaisedMs(right) - getRaisedMs(left),
-    );
-    for (const alert of newestFirst) {
+    for (const alert of sortAlertsNewestFirst(wearer.alerts)) {
       if (!alert.isOpen || !alert.alarm) continue;
       const key = wearer.id + alert.alarm.type;
       const danger = dangersByKey.get(key) ?? { wearer, alarm: alert.alarm, alerts: [] };
