@@ -9,7 +9,7 @@ import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeLogger } from '../fakes/FakeLogger';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { PhoneDatabase } from './PhoneDatabase';
-import type { Tally } from './tally';
+import type { Counters } from './Counters';
 
 const ACCOUNT_ID = '11111111-1111-4111-8111-111111111111';
 
@@ -37,7 +37,7 @@ export class SimulatedPhone {
     /** The first group of every UUID that this phone creates. */
     readonly uuidPrefix: string,
     private readonly clock: FakeClock,
-    private readonly tally: Tally,
+    private readonly counters: Counters,
   ) {}
 
   async launch(mtu: number): Promise<AppProcess> {
@@ -53,7 +53,7 @@ export class SimulatedPhone {
         this.plannedKill?.point === point &&
         this.plannedKill.remainingCount-- === 0
       ) {
-        this.tally.add(point);
+        this.counters.add(point);
         this.kill();
       }
       return isAlive() ? step() : new Promise(() => {});

@@ -7,7 +7,7 @@ import { selectInsulinOnBoard } from '../../lib/patch/selectors';
 import type { PatchState } from '../../lib/patch/types';
 import type { BolusDelivery, Frame } from '../fakes/patch/PumpModel';
 import type { AppProcess } from './SimulatedPhone';
-import type { World } from './World';
+import type { SimulationContext } from './SimulationContext';
 
 const INSULIN_COMMANDS = ['bolus', 'temp_basal', 'set_basal', 'resume'];
 const WEARER_STOP_REASONS: unknown[] = ['cancelled', 'suspended', 'deactivated'];
@@ -18,44 +18,47 @@ const TIME_TOLERANCE_SEC = 6;
 const BASAL_TOLERANCE_U = 0.02;
 
 /** Invariants 1 and 5, on the wire: a command that adds insulin is sent once, as confirmed. */
-export function watchCommands(world: World): void {
+export function watchCommands(context: SimulationContext): void {
   const sentIds = new Set<unknown>();
-  world.onCommand = (command: Frame) => {
+  context.onCommand = (command: Frame) => {
     const { cmd, id, units } = command;
     if (!INSULIN_COMMANDS.includes(String(cmd))) return;
-    if (sentIds.has(id)) return world.reportViolation(1, `${cmd} ${id} was resent`);
+    if (sentIds.has(id)) return context.reportViolation(1, `${cmd} ${id} was resent`);
     sentIds.add(id);
-    if (cmd === 'bolus' && world.confirmedBolusUnits.get(String(id)) === units) return;
-    const request = [...world.requestedCommands].find(
+    if (cmd === 'bolus' && context.confirmedBolusUnits.get(String(id)) === units) return;
+    const request = [...context.requestedCommands].find(
       (requested) => requested.cmd === cmd && requested.hasRequestedValues(command),
     );
-    if (request) world.requestedCommands.delete(request);
-    else world.reportViolation(5, `${cmd} ${id} has no confirmation with its values`);
+    if (request) context.requestedCommands.delete(request);
+    else context.reportViolation(5, `${cmd} ${id} has no confirmation with its values`);
   };
 }
 
 /** Invariant 1, in the patches' own delivery logs. */
-export function checkDeliveries(world: World): void {
+export function checkDeliveries(context: SimulationContext): void {
   const deliveredIds = new Set<string>();
-  for (const { id, deliveredMilliunits } of world.patches.flatMap(
+  for (const { id, deliveredMilliunits } of context.patches.flatMap(
     (patch) => patch.inspect().boluses,
   )) {
-    const confirmedU = world.confirmedBolusUnits.get(id) ?? -1;
+    const confirmedU = context.confirmedBolusUnits.get(id) ?? -1;
     if (deliveredIds.has(id) || deliveredMilliunits > Math.round(confirmedU * 1000)) {
-      world.reportViolation(1, `bolus ${id} delivered more than the confirmed ${confirmedU} U`);
+      context.reportViolation(1, `bolus ${id} delivered more than the confirmed ${confirmedU} U`);
     }
     deliveredIds.add(id);
   }
 }
 
 /** Invariant 1: showing a bolus that ran as never run would invite a second dose. */
-export function checkNeverRunBoluses(world: World, { recentBoluses }: PatchState): void {
+export function checkNeverRunBoluses(
+  context: SimulationContext,
+  { recentBoluses }: PatchState,
+): void {
   for (const { id, stopReason } of recentBoluses) {
     if (stopReason !== 'not_received' && stopReason !== 'rejected') continue;
-    const hasRun = world.patches.some((patch) =>
+    const hasRun = context.patches.some((patch) =>
       patch.inspect().boluses.some((bolus) => bolus.id === id),
     );
-    if (hasRun) world.reportViolation(1, `bolus ${id} ran but is shown as ${stopReason}`);
+    if (hasRun) context.reportViolation(1, `bolus ${id} ran but is shown as ${stopReason}`);
   }
 }
 
@@ -64,36 +67,37 @@ function calculateRemainingUnits(units: number, ageSec: number): number {
 }
 
 /** Invariant 3. */
-export function checkInsulinOnBoard(world: World, state: PatchState): void {
+export function checkInsulinOnBoard(context: SimulationContext, state: PatchState): void {
   if (checkBolusAvailability(state)) return;
   let trueU = 0;
-  for (const { boluses, uptimeSec } of world.patches.map((patch) => patch.inspect())) {
+  for (const { boluses, uptimeSec } of context.patches.map((patch) => patch.inspect())) {
     for (const { startSec, deliveredMilliunits } of boluses) {
       trueU += calculateRemainingUnits(deliveredMilliunits / 1000, uptimeSec - startSec);
     }
   }
-  for (const { units, elapsedMs } of world.injections) {
-    trueU += calculateRemainingUnits(units, (world.clock.getElapsedMs() - elapsedMs) / 1000);
+  for (const { units, elapsedMs } of context.injections) {
+    trueU += calculateRemainingUnits(units, (context.clock.getElapsedMs() - elapsedMs) / 1000);
   }
-  const shownU = selectInsulinOnBoard(state, world.clock.getTimeMs());
-  if (shownU < trueU) world.reportViolation(3, `${shownU} U on board is below the true ${trueU} U`);
-  if (trueU > 0) world.tally.add('insulin on board compared');
+  const shownU = selectInsulinOnBoard(state, context.clock.getTimeMs());
+  if (shownU < trueU)
+    context.reportViolation(3, `${shownU} U on board is below the true ${trueU} U`);
+  if (trueU > 0) context.counters.add('insulin on board compared');
 }
 
 /** Invariant 4. Call it once the patch has been reachable for long enough to reconnect. */
-export function checkStops(world: World): void {
-  for (const { description, hasTakenEffect } of world.stopRequests) {
-    if (!hasTakenEffect()) world.reportViolation(4, `${description} did not take effect`);
+export function checkStops(context: SimulationContext): void {
+  for (const { description, hasTakenEffect } of context.stopRequests) {
+    if (!hasTakenEffect()) context.reportViolation(4, `${description} did not take effect`);
   }
-  world.stopRequests = [];
+  context.stopRequests = [];
 }
 
 /** Invariant 5: from event `firstIndex` on, only the current phone has started anything. */
-export function checkController(world: World, firstIndex: number): void {
-  for (const { evt, id, reason } of world.patch.inspect().events.slice(firstIndex)) {
+export function checkController(context: SimulationContext, firstIndex: number): void {
+  for (const { evt, id, reason } of context.patch.inspect().events.slice(firstIndex)) {
     const isOwnEnd = (evt === 'delivered' || evt === 'temp_ended') && reason !== 'cancelled';
-    if (typeof id !== 'string' || isOwnEnd || id.startsWith(world.phone.uuidPrefix)) continue;
-    world.reportViolation(5, `the replaced phone caused ${evt} ${id}`);
+    if (typeof id !== 'string' || isOwnEnd || id.startsWith(context.phone.uuidPrefix)) continue;
+    context.reportViolation(5, `the replaced phone caused ${evt} ${id}`);
   }
 }
 
@@ -109,8 +113,12 @@ function getExpectedOutcome(bolus: BolusDelivery, endEvent: Frame | undefined): 
   return { state, deliveredU, hasInvalidReport };
 }
 
-function listBolusDifferences(world: World, records: Bolus[], activatedAtMs: number): string[] {
-  const { boluses, events } = world.patch.inspect();
+function listBolusDifferences(
+  context: SimulationContext,
+  records: Bolus[],
+  activatedAtMs: number,
+): string[] {
+  const { boluses, events } = context.patch.inspect();
   const hasNeverRun = ({ state, isUnconfirmed, deliveredU }: Bolus) =>
     (state === 'failed' || state === 'cancelled') && !isUnconfirmed && deliveredU === 0;
   const differences = records
@@ -134,14 +142,17 @@ function listBolusDifferences(world: World, records: Bolus[], activatedAtMs: num
 }
 
 /** Invariant 2. Call it straight after the app has read the log. */
-export async function checkRecords(world: World, { records, service }: AppProcess): Promise<void> {
+export async function checkRecords(
+  context: SimulationContext,
+  { records, service }: AppProcess,
+): Promise<void> {
   const device = service.state.getState().patch;
-  if (!device?.activatedAt) return world.reportViolation(2, 'the patch is no longer paired');
-  const truth = world.patch.inspect();
+  if (!device?.activatedAt) return context.reportViolation(2, 'the patch is no longer paired');
+  const truth = context.patch.inspect();
   const activatedAtMs = Date.parse(device.activatedAt);
   const filter = { where: { deviceId: device.id } };
   const differences = listBolusDifferences(
-    world,
+    context,
     await records.listRecords('boluses', filter),
     activatedAtMs,
   );
@@ -173,6 +184,6 @@ export async function checkRecords(world: World, { records, service }: AppProces
     const [recorded, logged] = values.map((value) => JSON.stringify(value));
     if (recorded !== logged) differences.push(`${name} ${recorded} is not ${logged}`);
   }
-  differences.forEach((difference) => world.reportViolation(2, difference));
-  world.tally.add('records compared with the log');
+  differences.forEach((difference) => context.reportViolation(2, difference));
+  context.counters.add('records compared with the log');
 }

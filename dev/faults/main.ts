@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { FailedRun } from './simulation';
-import { FAULT_NAMES, OUTCOME_NAMES, Tally } from './tally';
+import { FAULT_NAMES, OUTCOME_NAMES, Counters } from './Counters';
 import type { WorkerResult } from './worker';
 
 const MAX_PRINTED_FAILURE_COUNT = 5;
@@ -29,13 +29,13 @@ async function runWorkers(firstSeed: number, runCount: number) {
   for (let offset = 0; offset < runCount; offset += runsPerWorker) {
     workers.push(runWorker(firstSeed + offset, Math.min(runsPerWorker, runCount - offset)));
   }
-  const tally = new Tally();
+  const counters = new Counters();
   const failedRuns: FailedRun[] = [];
   for (const result of await Promise.all(workers)) {
-    result.counts.forEach(([name, count]) => tally.add(name, count));
+    result.counts.forEach(([name, count]) => counters.add(name, count));
     failedRuns.push(...result.failedRuns);
   }
-  return { tally, failedRuns };
+  return { counters, failedRuns };
 }
 
 async function main(): Promise<void> {
@@ -43,19 +43,20 @@ async function main(): Promise<void> {
     options: { runs: { type: 'string', default: '1000' }, seed: { type: 'string', default: '1' } },
   });
   const runCount = parsePositiveInteger('runs', values.runs);
-  const { tally, failedRuns } = await runWorkers(
+  const { counters, failedRuns } = await runWorkers(
     parsePositiveInteger('seed', values.seed),
     runCount,
   );
 
   for (const [title, names] of Object.entries({ Faults: FAULT_NAMES, Outcomes: OUTCOME_NAMES })) {
     console.log(`\n${title}`);
-    for (const name of names) console.log(`${String(tally.getCount(name)).padStart(9)}  ${name}`);
+    for (const name of names)
+      console.log(`${String(counters.getCount(name)).padStart(9)}  ${name}`);
   }
   for (const { seed, violations, trace } of failedRuns.slice(0, MAX_PRINTED_FAILURE_COUNT)) {
     console.log([`\nSeed ${seed}`, ...trace, ...violations].join('\n  '));
   }
-  const missingNames = tally.listMissing();
+  const missingNames = counters.listMissing();
   if (missingNames.length > 0) console.log(`\nNever occurred: ${missingNames.join(', ')}`);
   console.log(`\n${failedRuns.length} of ${runCount} runs violated an invariant`);
   process.exitCode = failedRuns.length > 0 || missingNames.length > 0 ? 1 : 0;

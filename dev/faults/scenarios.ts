@@ -4,80 +4,82 @@ import { SECOND_MS, toIsoTime } from '../../lib/units/time';
 import { checkController, checkRecords, checkStops } from './invariants';
 import type { AppProcess } from './SimulatedPhone';
 import { activateNewProgram, deliverBolus, suspend } from './wearerActions';
-import type { World } from './World';
+import type { SimulationContext } from './SimulationContext';
 
 /** A held ack, a status timeout and the longest wait between connection attempts. */
 const RECONNECTION_MS = (20 + 5 + 8) * SECOND_MS;
 
 /** Lets the link work again, then checks that the stops took effect and the records are right. */
-export async function recoverAndCompare(world: World): Promise<void> {
-  const app = await world.clearFaults();
+export async function recoverAndCompare(context: SimulationContext): Promise<void> {
+  const app = await context.clearFaults();
   const { state } = app.service;
   const isSettled = () => {
     const { isLogRead, pendingStops, pendingCommand } = state.getState();
     return isLogRead && !pendingCommand && !Object.values(pendingStops).includes(true);
   };
-  await world.clock.advance(0);
+  await context.clock.advance(0);
   for (let elapsedMs = 0; elapsedMs < RECONNECTION_MS && !isSettled(); elapsedMs += SECOND_MS) {
-    await world.clock.advance(SECOND_MS);
+    await context.clock.advance(SECOND_MS);
   }
-  checkStops(world);
+  checkStops(context);
   // The first attempt can meet what is left of a fault, such as half a frame.
   const isLogRead =
-    (await world.settle(app.service.checkStatus())) ||
-    (await world.settle(app.service.checkStatus()));
-  if (isLogRead) await checkRecords(world, app);
-  else world.reportViolation(2, 'the app could not read the log over a working link');
+    (await context.settle(app.service.checkStatus())) ||
+    (await context.settle(app.service.checkStatus()));
+  if (isLogRead) await checkRecords(context, app);
+  else context.reportViolation(2, 'the app could not read the log over a working link');
 }
 
 /** The first attempt has frame faults, which also affect the replay that follows it. */
-async function pairPatch(world: World, { service }: AppProcess): Promise<void> {
-  const { hwAddress, pairingCode } = world.patch;
-  world.frameFaultProbability = world.choose([0, 0.1]);
-  while ((await world.settle(service.pair(hwAddress, pairingCode))).outcome !== 'paired') {
-    world.frameFaultProbability = 0;
+async function pairPatch(context: SimulationContext, { service }: AppProcess): Promise<void> {
+  const { hwAddress, pairingCode } = context.patch;
+  context.frameFaultProbability = context.choose([0, 0.1]);
+  while ((await context.settle(service.pair(hwAddress, pairingCode))).outcome !== 'paired') {
+    context.frameFaultProbability = 0;
   }
 }
 
-export async function startNewPatch(world: World): Promise<void> {
-  world.addPatch();
-  const app = await world.clearFaults();
-  await pairPatch(world, app);
-  activateNewProgram(world, app);
-  await world.clock.advance(0);
+export async function startNewPatch(context: SimulationContext): Promise<void> {
+  context.addPatch();
+  const app = await context.clearFaults();
+  await pairPatch(context, app);
+  activateNewProgram(context, app);
+  await context.clock.advance(0);
   // The earlier patches' logs are out of reach, so a second phone needs their records.
-  if (world.patches.length > 1) await world.uploadRecords(app);
+  if (context.patches.length > 1) await context.uploadRecords(app);
 }
 
-export async function replacePatch(world: World): Promise<void> {
+export async function replacePatch(context: SimulationContext): Promise<void> {
   // Only a status can reveal a change of the phone's clock.
-  if (world.hasClockChanged) await recoverAndCompare(world);
-  world.phone.cancelPlannedKill();
-  const { service } = await world.openApp();
-  const result = world.random.drawBoolean(0.5) ? await world.settle(service.deactivate()) : null;
+  if (context.hasClockChanged) await recoverAndCompare(context);
+  context.phone.cancelPlannedKill();
+  const { service } = await context.openApp();
+  const result = context.random.drawBoolean(0.5)
+    ? await context.settle(service.deactivate())
+    : null;
   if (result?.outcome === 'accepted') {
-    world.tally.add('patch deactivated');
+    context.counters.add('patch deactivated');
   } else {
     await service.removeUnreachable();
     // Off the body, it delivers nothing more.
-    world.patch.occlude();
-    world.tally.add('patch removed while unreachable');
+    context.patch.occlude();
+    context.counters.add('patch removed while unreachable');
   }
-  world.stopRequests = [];
-  await startNewPatch(world);
+  context.stopRequests = [];
+  await startNewPatch(context);
 }
 
-export async function uploadRecords(world: World): Promise<void> {
-  world.phone.cancelPlannedKill();
-  await world.uploadRecords(await world.openApp());
+export async function uploadRecords(context: SimulationContext): Promise<void> {
+  context.phone.cancelPlannedKill();
+  await context.uploadRecords(await context.openApp());
 }
 
-export async function logInjection(world: World): Promise<void> {
+export async function logInjection(context: SimulationContext): Promise<void> {
   // Only a status can reveal a change of the phone's clock.
-  if (world.hasClockChanged) await recoverAndCompare(world);
-  const { clock, injections, random } = world;
-  world.phone.cancelPlannedKill();
-  const app = await world.openApp();
+  if (context.hasClockChanged) await recoverAndCompare(context);
+  const { clock, injections, random } = context;
+  context.phone.cancelPlannedKill();
+  const app = await context.openApp();
   const units = random.drawInteger(1, 6);
   const injection = createInjection(
     `injection-${injections.length}`,
@@ -87,31 +89,32 @@ export async function logInjection(world: World): Promise<void> {
   await app.records.transact((transaction) => transaction.saveRecord('boluses', injection));
   await clock.advance(0);
   injections.push({ units, elapsedMs: clock.getElapsedMs() });
-  world.tally.add('injection logged');
+  context.counters.add('injection logged');
   // No patch's log holds it, so a second phone needs its record.
-  await world.uploadRecords(app);
+  await context.uploadRecords(app);
 }
 
 /** The second phone restores the last upload, which may be out of date. The first keeps trying. */
-export async function takeOver(world: World): Promise<void> {
+export async function takeOver(context: SimulationContext): Promise<void> {
   // Only the first phone knows how far its clock had moved since earlier patches and injections.
-  if (world.hasClockChanged && (world.patches.length > 1 || world.injections.length > 0)) return;
-  const oldPhone = world.phone;
-  world.addPhone();
-  const app = await world.clearFaults();
-  const page = { records: world.uploadedRecords, nextCursor: '', hasMore: false };
+  if (context.hasClockChanged && (context.patches.length > 1 || context.injections.length > 0))
+    return;
+  const oldPhone = context.phone;
+  context.addPhone();
+  const app = await context.clearFaults();
+  const page = { records: context.uploadedRecords, nextCursor: '', hasMore: false };
   await restoreRecords({ listRecords: async () => page }, app.records);
-  await pairPatch(world, app);
-  world.tally.add('take-over by a second phone');
+  await pairPatch(context, app);
+  context.counters.add('take-over by a second phone');
 
-  const firstIndex = world.patch.inspect().events.length;
+  const firstIndex = context.patch.inspect().events.length;
   if (oldPhone.app) {
-    world.tally.add('command from the replaced phone');
-    world.choose([deliverBolus, suspend])(world, oldPhone.app);
-    await world.clock.advance(10 * SECOND_MS);
+    context.counters.add('command from the replaced phone');
+    context.choose([deliverBolus, suspend])(context, oldPhone.app);
+    await context.clock.advance(10 * SECOND_MS);
   }
-  checkController(world, firstIndex);
+  checkController(context, firstIndex);
   oldPhone.kill();
-  world.stopRequests = [];
-  world.requestedCommands.clear();
+  context.stopRequests = [];
+  context.requestedCommands.clear();
 }

@@ -6,9 +6,9 @@ const TIMEOUT_MS = 600_000;
 test(
   'random faults violate no invariant, and every fault and outcome occurs',
   async () => {
-    const { tally, failedRuns } = await runSimulation(1, RUN_COUNT);
+    const { counters, failedRuns } = await runSimulation(1, RUN_COUNT);
     expect(failedRuns).toEqual([]);
-    expect(tally.listMissing()).toEqual([]);
+    expect(counters.listMissing()).toEqual([]);
   },
   TIMEOUT_MS,
 );

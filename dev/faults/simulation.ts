@@ -9,9 +9,9 @@ import {
 } from './invariants';
 import * as scenarios from './scenarios';
 import type { AppProcess } from './SimulatedPhone';
-import { Tally, type TallyName } from './tally';
+import { Counters, type CounterName } from './Counters';
 import * as wearer from './wearerActions';
-import { World } from './World';
+import { SimulationContext } from './SimulationContext';
 
 const STEP_COUNT = 20;
 const PAUSES_MS = [
@@ -28,7 +28,7 @@ const PAUSES_MS = [
 /** Link failures and malformed frames are logged by design. Anything else is a defect. */
 const EXPECTED_LOG_PATTERN = /^(patch frame refused|writing patch command|pa\w+ connection failed)/;
 
-type Action = (world: World, app: AppProcess) => void | Promise<void>;
+type Action = (context: SimulationContext, app: AppProcess) => void | Promise<void>;
 
 const WEIGHTED_ACTIONS: [Action, number][] = [
   [wearer.deliverBolus, 20],
@@ -62,11 +62,11 @@ export interface FailedRun {
   trace: string[];
 }
 
-function listBolusOutcomes(bolus: Bolus, wasUnconfirmed: boolean): TallyName[] {
+function listBolusOutcomes(bolus: Bolus, wasUnconfirmed: boolean): CounterName[] {
   if (bolus.isUnconfirmed) return ['unconfirmed bolus left on a removed patch'];
   if (bolus.stopReason === 'not_received') return ['unconfirmed bolus had not run'];
   if (bolus.stopReason === 'rejected') return ['bolus rejected by the patch'];
-  const outcomes: TallyName[] = wasUnconfirmed ? ['unconfirmed bolus had run'] : [];
+  const outcomes: CounterName[] = wasUnconfirmed ? ['unconfirmed bolus had run'] : [];
   if (bolus.hasInvalidReport) outcomes.push('bolus with an invalid report');
   if (bolus.state === 'failed') outcomes.push('bolus cut short by the patch');
   if (bolus.state === 'completed' || bolus.state === 'cancelled')
@@ -74,61 +74,64 @@ function listBolusOutcomes(bolus: Bolus, wasUnconfirmed: boolean): TallyName[] {
   return outcomes;
 }
 
-async function countOutcomes(world: World, { records }: AppProcess): Promise<void> {
-  const { tally, unconfirmedBolusIds } = world;
+async function countOutcomes(context: SimulationContext, { records }: AppProcess): Promise<void> {
+  const { counters, unconfirmedBolusIds } = context;
   for (const bolus of await records.listRecords('boluses', { where: { source: 'patch' } })) {
-    listBolusOutcomes(bolus, unconfirmedBolusIds.has(bolus.id)).forEach((name) => tally.add(name));
+    listBolusOutcomes(bolus, unconfirmedBolusIds.has(bolus.id)).forEach((name) =>
+      counters.add(name),
+    );
   }
   for (const { state } of await records.listRecords('temp_basals')) {
-    if (state !== 'running') tally.add(`temporary basal ${state}`);
+    if (state !== 'running') counters.add(`temporary basal ${state}`);
   }
   for (const { reason } of await records.listRecords('basal_events')) {
-    if (reason === 'user') tally.add('patch suspended');
+    if (reason === 'user') counters.add('patch suspended');
     if (reason === 'occluded' || reason === 'empty' || reason === 'expired')
-      tally.add(`patch ${reason}`);
+      counters.add(`patch ${reason}`);
   }
 }
 
-async function runSteps(world: World): Promise<void> {
-  watchCommands(world);
-  world.onLaunch = (app) =>
+async function runSteps(context: SimulationContext): Promise<void> {
+  watchCommands(context);
+  context.onLaunch = (app) =>
     app.service.state.subscribe((state) => {
-      if (app !== world.phone.app) return;
-      if (state.activeBolus?.isUnconfirmed) world.unconfirmedBolusIds.add(state.activeBolus.id);
-      checkNeverRunBoluses(world, state);
-      checkInsulinOnBoard(world, state);
+      if (app !== context.phone.app) return;
+      if (state.activeBolus?.isUnconfirmed) context.unconfirmedBolusIds.add(state.activeBolus.id);
+      checkNeverRunBoluses(context, state);
+      checkInsulinOnBoard(context, state);
     });
-  world.addPhone();
-  await scenarios.startNewPatch(world);
+  context.addPhone();
+  await scenarios.startNewPatch(context);
 
-  for (let step = 0; step < STEP_COUNT && world.violations.length === 0; step++) {
-    const action = world.choose(ACTIONS);
-    const pauseMs = world.choose(PAUSES_MS);
-    world.trace.push(`${world.clock.getElapsedMs()} ms: ${action.name}`);
-    await action(world, await world.openApp());
-    await world.clock.advance(pauseMs);
-    if (world.phone.app) checkInsulinOnBoard(world, world.phone.app.service.state.getState());
+  for (let step = 0; step < STEP_COUNT && context.violations.length === 0; step++) {
+    const action = context.choose(ACTIONS);
+    const pauseMs = context.choose(PAUSES_MS);
+    context.trace.push(`${context.clock.getElapsedMs()} ms: ${action.name}`);
+    await action(context, await context.openApp());
+    await context.clock.advance(pauseMs);
+    if (context.phone.app) checkInsulinOnBoard(context, context.phone.app.service.state.getState());
   }
 
-  await scenarios.recoverAndCompare(world);
-  checkDeliveries(world);
-  await countOutcomes(world, await world.openApp());
-  for (const { message, error } of world.phones.flatMap((phone) => phone.logger.entries)) {
-    if (!EXPECTED_LOG_PATTERN.test(message)) world.violations.push(`${message}: ${String(error)}`);
+  await scenarios.recoverAndCompare(context);
+  checkDeliveries(context);
+  await countOutcomes(context, await context.openApp());
+  for (const { message, error } of context.phones.flatMap((phone) => phone.logger.entries)) {
+    if (!EXPECTED_LOG_PATTERN.test(message))
+      context.violations.push(`${message}: ${String(error)}`);
   }
 }
 
 /** Runs the seeds from `firstSeed` on. A seed always gives the same run. */
 export async function runSimulation(firstSeed: number, runCount: number) {
-  const tally = new Tally();
+  const counters = new Counters();
   const failedRuns: FailedRun[] = [];
   for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
-    const world = new World(seed, tally);
-    await runSteps(world);
-    world.phones.forEach((phone) => phone.dispose());
-    const { violations, trace } = world;
+    const context = new SimulationContext(seed, counters);
+    await runSteps(context);
+    context.phones.forEach((phone) => phone.dispose());
+    const { violations, trace } = context;
     if (violations.length > 0)
       failedRuns.push({ seed, violations: [...new Set(violations)], trace });
   }
-  return { tally, failedRuns };
+  return { counters, failedRuns };
 }

@@ -4,12 +4,12 @@ import type { BasalSegment } from '../../lib/api/types';
 import type { CommandResult } from '../../lib/patch/types';
 import type { Frame } from '../fakes/patch/PumpModel';
 import type { AppProcess } from './SimulatedPhone';
-import type { World } from './World';
+import type { SimulationContext } from './SimulationContext';
 
 // No action is awaited: the next fault may kill the app in the middle of it.
 
 function trackRequest(
-  world: World,
+  context: SimulationContext,
   cmd: string,
   result: Promise<CommandResult>,
   getValues: () => Frame = () => ({}),
@@ -17,15 +17,15 @@ function trackRequest(
   const hasRequestedValues = (command: Frame) =>
     isDeepEqual(command, { ...command, ...getValues() });
   const request = { cmd, hasRequestedValues };
-  world.requestedCommands.add(request);
+  context.requestedCommands.add(request);
   void result.then(({ outcome }) => {
-    if (outcome === 'rejected') world.requestedCommands.delete(request);
-    world.tally.add(`basal command ${outcome}`);
+    if (outcome === 'rejected') context.requestedCommands.delete(request);
+    context.counters.add(`basal command ${outcome}`);
   });
 }
 
 function trackStop(
-  world: World,
+  context: SimulationContext,
   { service }: AppProcess,
   description: string,
   stored: Promise<void>,
@@ -33,92 +33,92 @@ function trackStop(
 ) {
   void stored.then(() => {
     const { connection } = service.state.getState();
-    if (connection !== 'connected') world.tally.add('stop stored while disconnected');
-    world.stopRequests.push({ description, hasTakenEffect });
+    if (connection !== 'connected') context.counters.add('stop stored while disconnected');
+    context.stopRequests.push({ description, hasTakenEffect });
   });
 }
 
-function drawSegments({ random }: World): BasalSegment[] {
+function drawSegments({ random }: SimulationContext): BasalSegment[] {
   const startHours = [0, random.drawInteger(1, 12), random.drawInteger(13, 23)];
   return startHours.map((startHour) => ({ startHour, rateUh: random.drawInteger(0, 24) / 20 }));
 }
 
-export function deliverBolus(world: World, { service }: AppProcess): void {
-  const { random } = world;
+export function deliverBolus(context: SimulationContext, { service }: AppProcess): void {
+  const { random } = context;
   const units = random.drawInteger(1, random.drawBoolean(0.6) ? 20 : 210) / 20;
   const confirmation = service.createConfirmation();
   const request = { confirmation, units, carbsG: 30, glucoseMgdl: null, isGlucoseTyped: false };
-  world.confirmedBolusUnits.set(confirmation.id, units);
+  context.confirmedBolusUnits.set(confirmation.id, units);
   void service.deliverBolus(request).then(({ outcome }) => {
-    if (outcome === 'rejected') world.tally.add('bolus blocked by the app');
+    if (outcome === 'rejected') context.counters.add('bolus blocked by the app');
   });
   // A double tap.
   if (random.drawBoolean(0.2)) void service.deliverBolus(request);
 }
 
-export function startTempBasal(world: World, { service }: AppProcess): void {
-  const { random } = world;
+export function startTempBasal(context: SimulationContext, { service }: AppProcess): void {
+  const { random } = context;
   const request = {
     percent: random.drawInteger(0, 20) * 10,
     durationMin: random.drawInteger(1, 3) * 30,
   };
   trackRequest(
-    world,
+    context,
     'temp_basal',
     service.startTempBasal(request, service.createConfirmation()),
     () => ({ percent: request.percent, minutes: request.durationMin }),
   );
 }
 
-export function activateNewProgram(world: World, { service }: AppProcess): void {
-  const segments = drawSegments(world);
+export function activateNewProgram(context: SimulationContext, { service }: AppProcess): void {
+  const segments = drawSegments(context);
   const saved = service.saveProgram({ name: 'Weekday', segments });
   trackRequest(
-    world,
+    context,
     'set_basal',
     saved.then(({ programId }) => service.activateProgram(programId)),
     () => ({ segments }),
   );
 }
 
-export function editActiveProgram(world: World, { service }: AppProcess): void {
+export function editActiveProgram(context: SimulationContext, { service }: AppProcess): void {
   const program = service.state.getState().programs.find(({ active }) => active);
   if (!program) return;
-  const segments = drawSegments(world);
-  trackRequest(world, 'set_basal', service.saveProgram({ ...program, segments }), () => ({
+  const segments = drawSegments(context);
+  trackRequest(context, 'set_basal', service.saveProgram({ ...program, segments }), () => ({
     segments,
   }));
 }
 
-export function updatePatchTime(world: World, { service }: AppProcess): void {
-  trackRequest(world, 'set_basal', service.updatePatchTime(), () => ({
-    segments: world.patch.inspect().program?.segments,
+export function updatePatchTime(context: SimulationContext, { service }: AppProcess): void {
+  trackRequest(context, 'set_basal', service.updatePatchTime(), () => ({
+    segments: context.patch.inspect().program?.segments,
   }));
 }
 
-export function resume(world: World, { service }: AppProcess): void {
-  trackRequest(world, 'resume', service.resume());
+export function resume(context: SimulationContext, { service }: AppProcess): void {
+  trackRequest(context, 'resume', service.resume());
 }
 
-export function cancelBolus(world: World, app: AppProcess): void {
-  const { patch } = world;
+export function cancelBolus(context: SimulationContext, app: AppProcess): void {
+  const { patch } = context;
   const bolusId = app.service.state.getState().activeBolus?.id;
   if (!bolusId) return;
-  trackStop(world, app, `cancelling bolus ${bolusId}`, app.service.cancelBolus(), () =>
+  trackStop(context, app, `cancelling bolus ${bolusId}`, app.service.cancelBolus(), () =>
     patch.inspect().boluses.every(({ id, isFinished }) => id !== bolusId || isFinished),
   );
 }
 
-export function stopTempBasal(world: World, app: AppProcess): void {
-  const { patch } = world;
+export function stopTempBasal(context: SimulationContext, app: AppProcess): void {
+  const { patch } = context;
   const { isLogRead } = app.service.state.getState();
   const { temp } = patch.inspect();
   // Only after a take-over can a temporary basal run that the app does not know of.
-  const tempId = world.phones.length === 1 || isLogRead ? temp?.id : undefined;
+  const tempId = context.phones.length === 1 || isLogRead ? temp?.id : undefined;
   const stored = app.service.stopTempBasal();
   if (!tempId) return;
   trackStop(
-    world,
+    context,
     app,
     `stopping temporary basal ${tempId}`,
     stored,
@@ -126,12 +126,12 @@ export function stopTempBasal(world: World, app: AppProcess): void {
   );
 }
 
-export function suspend(world: World, app: AppProcess): void {
-  const { patch } = world;
+export function suspend(context: SimulationContext, app: AppProcess): void {
+  const { patch } = context;
   const firstIndex = patch.inspect().events.length;
   const wasSuspended =
     patch.inspect().isSuspended && app.service.state.getState().pendingStops.suspend;
-  trackStop(world, app, 'suspending', app.service.suspend(), () => {
+  trackStop(context, app, 'suspending', app.service.suspend(), () => {
     const { events, stopReason } = patch.inspect();
     return (
       wasSuspended ||

@@ -1,14 +1,14 @@
 import { runSimulation, type FailedRun } from './simulation';
-import type { TallyName } from './tally';
+import type { CounterName } from './Counters';
 
 export interface WorkerResult {
-  counts: [TallyName, number][];
+  counts: [CounterName, number][];
   failedRuns: FailedRun[];
 }
 
 async function runWorker(firstSeed: number, runCount: number): Promise<void> {
-  const { tally, failedRuns } = await runSimulation(firstSeed, runCount);
-  process.send?.({ counts: [...tally.counts], failedRuns } satisfies WorkerResult);
+  const { counters, failedRuns } = await runSimulation(firstSeed, runCount);
+  process.send?.({ counts: [...counters.counts], failedRuns } satisfies WorkerResult);
 }
 
 void runWorker(Number(process.argv[2]), Number(process.argv[3]));

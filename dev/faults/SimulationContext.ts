@@ -5,7 +5,7 @@ import { FakeClock } from '../fakes/FakeClock';
 import { FakePatch } from '../fakes/patch/FakePatch';
 import type { Frame } from '../fakes/patch/PumpModel';
 import { SimulatedPhone, type AppProcess } from './SimulatedPhone';
-import type { Tally } from './tally';
+import type { Counters } from './Counters';
 
 const MTUS = [23, 64, 185, 512];
 const UPLOADED_TABLES: RecordTable[] = [
@@ -27,7 +27,7 @@ export interface StopRequest {
 }
 
 /** One wearer with their phones and patches, and what the invariants remember about them. */
-export class World {
+export class SimulationContext {
   readonly clock = new FakeClock();
   readonly random: SeededRandom;
   /** The last of each is the current one. */
@@ -53,7 +53,7 @@ export class World {
 
   constructor(
     seed: number,
-    readonly tally: Tally,
+    readonly counters: Counters,
   ) {
     this.random = new SeededRandom(seed);
   }
@@ -76,7 +76,7 @@ export class World {
 
   addPhone(): void {
     const uuidPrefix = String(this.phones.length + 1).padStart(8, '0');
-    this.phones.push(new SimulatedPhone(uuidPrefix, this.clock, this.tally));
+    this.phones.push(new SimulatedPhone(uuidPrefix, this.clock, this.counters));
   }
 
   addPatch(): void {
@@ -87,12 +87,12 @@ export class World {
       const fraction = this.random.drawFraction();
       if (fraction >= 2 * this.frameFaultProbability) return 1;
       const isLost = fraction < this.frameFaultProbability;
-      this.tally.add(`${isLost ? 'lost' : 'repeated'} ${kind} frame`);
+      this.counters.add(`${isLost ? 'lost' : 'repeated'} ${kind} frame`);
       return isLost ? 0 : 2;
     };
     patch.chooseChunkSize = (maxSize) => {
       if (!this.random.drawBoolean(this.frameFaultProbability)) return maxSize;
-      this.tally.add('split frame');
+      this.counters.add('split frame');
       return this.random.drawInteger(1, 20);
     };
     this.patches.push(patch);

@@ -53,21 +53,21 @@ export const OUTCOME_NAMES = [
   'insulin on board compared',
 ] as const;
 
-export type TallyName = (typeof FAULT_NAMES)[number] | (typeof OUTCOME_NAMES)[number];
+export type CounterName = (typeof FAULT_NAMES)[number] | (typeof OUTCOME_NAMES)[number];
 
 /** Counts faults and outcomes, to show that the runs have exercised each of them. */
-export class Tally {
-  readonly counts = new Map<TallyName, number>();
+export class Counters {
+  readonly counts = new Map<CounterName, number>();
 
-  add(name: TallyName, count = 1): void {
+  add(name: CounterName, count = 1): void {
     this.counts.set(name, this.getCount(name) + count);
   }
 
-  getCount(name: TallyName): number {
+  getCount(name: CounterName): number {
     return this.counts.get(name) ?? 0;
   }
 
-  listMissing(): TallyName[] {
+  listMissing(): CounterName[] {
     return [...FAULT_NAMES, ...OUTCOME_NAMES].filter((name) => this.getCount(name) === 0);
   }
 }
