@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Card, Divider } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
 import { LabelledValue } from '../ui/Figures';
+import { preventLineBreaks } from '../ui/lineBreaks';
 import { Text } from '../ui/Text';
 import type { BolusForm } from './useBolusForm';
 
@@ -58,7 +59,7 @@ export function SuggestionCard({ form }: { form: BolusForm }) {
       </View>
       <View style={styles.total}>
         <View style={styles.totalText}>
-          <Text variant="subtitle">Suggested {formatDose(suggestedU).replace(' ', '\u00A0')}</Text>
+          <Text variant="subtitle">Suggested {preventLineBreaks(formatDose(suggestedU))}</Text>
           {suggestedU > 0 && <FieldMessage hint="Rounded down" />}
         </View>
         {suggestedU > 0 && (

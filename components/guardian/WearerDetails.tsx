@@ -3,6 +3,7 @@ import { describeAlert } from '../../lib/sharing/alertText';
 import { listOpenDangers, sortAlertsNewestFirst } from '../../lib/sharing/dangers';
 import { selectTodayEntries } from '../../lib/sharing/insulinStatus';
 import type { WearerSnapshot } from '../../lib/sharing/wearerSnapshot';
+import { sumBy } from '../../lib/stats/summary';
 import { formatTime } from '../../lib/units/dateFormat';
 import { GlucoseCard } from '../home/GlucoseCard';
 import { useNowMs } from '../hooks/useNowMs';
@@ -66,8 +67,8 @@ function LatestGlucose({ wearer, unit }: WearerSectionProps) {
 
 function TodayTotals({ wearer }: Pick<WearerSectionProps, 'wearer'>) {
   const { carbEntries, exerciseEntries } = selectTodayEntries(wearer, useNowMs());
-  const carbsG = carbEntries.reduce((total, { grams }) => total + grams, 0);
-  const exerciseMin = exerciseEntries.reduce((total, { minutes }) => total + minutes, 0);
+  const carbsG = sumBy(carbEntries, ({ grams }) => grams);
+  const exerciseMin = sumBy(exerciseEntries, ({ minutes }) => minutes);
   const lastCarbs = carbEntries.at(-1);
   const lastExercise = exerciseEntries.at(-1);
   return (
