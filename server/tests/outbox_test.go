@@ -40,6 +40,20 @@ func TestOutbox_GatewayFailingFor20SecondsLosesNothing(t *testing.T) {
 	require.Empty(t, guardian.listAlertMails())
 }
 
+func TestOutbox_MetricShowsAgeOfOldestUnsentMessage(t *testing.T) {
+	server, _, _ := startWithFailingGateway(t)
+
+	server.advanceClock(20 * time.Second)
+
+	families, err := server.app.Registry.Gather()
+	require.NoError(t, err)
+	valuesByName := map[string]float64{}
+	for _, family := range families {
+		valuesByName[family.GetName()] = family.GetMetric()[0].GetGauge().GetValue()
+	}
+	require.InDelta(t, 20, valuesByName["kindose_outbox_oldest_age_seconds"], 0.001)
+}
+
 func TestOutbox_MailsAfter30SecondsOfFailure(t *testing.T) {
 	server, wearer, guardian := startWithFailingGateway(t)
 

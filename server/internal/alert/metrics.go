@@ -67,11 +67,12 @@ func (m *Metrics) observeLatency(sent delivery, now time.Time) {
 func readOutboxAgeSec(db *gorm.DB, now time.Time) float64 {
 	ctx, cancel := context.WithTimeout(context.Background(), metricQueryTimeout)
 	defer cancel()
-	var oldest time.Time
-	err := db.WithContext(ctx).
-		Raw(`SELECT least(min(pending_since), ?) FROM alert_deliveries WHERE next_attempt_at IS NOT NULL`, now).Scan(&oldest).Error
+	var ageSec float64
+	err := db.WithContext(ctx).Raw(`
+		SELECT greatest(0, date_part('epoch', CAST(? AS timestamptz) - min(pending_since)))
+		FROM alert_deliveries WHERE next_attempt_at IS NOT NULL`, now).Scan(&ageSec).Error
 	if err != nil {
 		return math.NaN()
 	}
-	return now.Sub(oldest).Seconds()
+	return ageSec
 }
