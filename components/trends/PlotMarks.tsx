@@ -56,7 +56,7 @@ export function PlotLine({ runs, width, height, color, fillColor }: PlotLineProp
     return { startIndex: endIndex - 1, endIndex, color: 'transparent' };
   });
   return (
-    <View style={styles.layer}>
+    <View aria-hidden style={styles.layer}>
       <LineChart
         {...BARE_CHART}
         data={data}
@@ -89,7 +89,7 @@ export function PlotBars({ bars, width, height, barWidth, color }: PlotBarsProps
   // BarChart applies initialSpacing twice, so the layer itself is offset instead.
   const left = firstBar.x - barWidth / 2;
   return (
-    <View style={[styles.layer, { left }]}>
+    <View aria-hidden style={[styles.layer, { left }]}>
       <BarChart
         {...BARE_CHART}
         data={data}
