@@ -34,6 +34,7 @@ test('Home while the patch delivers', async ({ wearer }) => {
 
   await simulator.startTempBasal(50, 60);
   await simulator.advanceClock(2 * MINUTE_MS);
+  await page.getByText('Can’t reach Kindose').waitFor({ state: 'hidden' });
   await capture('50% ·', 'temporary-basal');
 
   await simulator.startBolus(4.3);
