@@ -56,6 +56,13 @@ describe('daily averages', () => {
     });
   });
 
+  test('of insulin are not diluted by the evening on which the first patch started', () => {
+    const records = createRecordSet(createPatchEvents('2026-03-02T20:00Z', 0.5));
+    expect(analyzePeriod(records, period, 'UTC').dailyAverages).toMatchObject({
+      insulin: { dayCount: 2, basalU: 12 },
+    });
+  });
+
   test('do not exist for a single day', () => {
     const records = createRecordSet(createCarbs('2026-03-02T12:00Z', 100));
     const day = createPeriod('2026-03-02', '2026-03-03');

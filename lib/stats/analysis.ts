@@ -28,10 +28,16 @@ function calculateAverage(days: DaySummary[], getValue: (day: DaySummary) => num
   return sumBy(days, getValue) / days.length;
 }
 
+/** The basal timeline starts with the first patch, so that day's insulin is only partly recorded. */
+function isFirstPatchDay({ series }: DaySummary): boolean {
+  const [firstStep] = series.basal;
+  return firstStep !== undefined && firstStep.startMs > series.startMs;
+}
+
 function calculateDailyAverages(allDays: DaySummary[]): DailyAverages | null {
   const days = allDays.filter((day) => day.isComplete && day.hasData);
   if (days.length === 0) return null;
-  const insulinDays = days.filter((day) => day.insulinU > 0);
+  const insulinDays = days.filter((day) => day.insulinU > 0 && !isFirstPatchDay(day));
   return {
     dayCount: days.length,
     carbsG: calculateAverage(days, (day) => day.carbsG),
