@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { BasalSegment } from '../../lib/api/types';
 import { calculateDailyUnits } from '../../lib/dosing/basalProgram';
 import { formatDose } from '../../lib/units/insulin';
@@ -30,13 +32,16 @@ export function ProgramFields({ form, previousSegments }: ProgramFieldsProps) {
         value={form.areRatesValid ? comparison : '–'}
         color="insulin"
       />
-      <BasalGraph
-        segments={segments}
-        previousSegments={previousSegments}
-        height={96}
-        selectedIndex={hasSeveralSegments ? form.selectedIndex : undefined}
-        onSelect={form.selectSegment}
-      />
+      {/* A missing or refused rate is drawn as 0, so the graph is dimmed until it is valid. */}
+      <View style={{ opacity: form.areRatesValid ? 1 : 0.35 }}>
+        <BasalGraph
+          segments={segments}
+          previousSegments={previousSegments}
+          height={96}
+          selectedIndex={hasSeveralSegments ? form.selectedIndex : undefined}
+          onSelect={form.selectSegment}
+        />
+      </View>
     </Card>
   );
 
