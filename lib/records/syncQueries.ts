@@ -91,7 +91,7 @@ function getRowUpdate(version: number, result: Omit<SyncResult, 'id'>) {
   return { status: 'failed', nextVersion: version, error: result.error };
 }
 
-/** Stores the verdict on each sent record, unless the record has changed since it was sent. */
+/** Stores the result on each sent record, unless the record has changed since it was sent. */
 export async function saveSyncResults(
   transaction: RecordTransaction,
   sentRecords: readonly TableRecord[],
@@ -105,17 +105,17 @@ export async function saveSyncResults(
   });
   // Without MATERIALIZED, SQLite scans the table and reads the whole batch again for each row.
   await transaction.run(
-    `WITH verdicts AS MATERIALIZED (
-       SELECT records.rowid AS record_rowid, sent.value AS verdict
+    `WITH results AS MATERIALIZED (
+       SELECT records.rowid AS record_rowid, sent.value AS result
        FROM json_each(?) AS sent CROSS JOIN records
          ON table_name = sent.value ->> 'table' AND records.id = sent.value ->> 'id'
        WHERE version = sent.value ->> 'version'
      )
      UPDATE records SET
-       sync_status = verdict ->> 'status', sync_error = verdict ->> 'error',
-       version = verdict ->> 'nextVersion',
-       payload = json_set(payload, '$.version', verdict ->> 'nextVersion')
-     FROM verdicts WHERE records.rowid = record_rowid`,
+       sync_status = result ->> 'status', sync_error = result ->> 'error',
+       version = result ->> 'nextVersion',
+       payload = json_set(payload, '$.version', result ->> 'nextVersion')
+     FROM results WHERE records.rowid = record_rowid`,
     [JSON.stringify(updates)],
   );
 }

@@ -45,7 +45,7 @@ export async function openSyncQueue(
   }
 
   return {
-    /** Enqueues pending rows, drops entries whose row has a verdict, and returns the queue. */
+    /** Enqueues pending rows, drops entries whose row has a result, and returns the queue. */
     async refreshEntries(): Promise<SyncQueueEntry[]> {
       const keys = await listPendingKeys(reader, MAX_QUEUE_LENGTH);
       const storedByKey = new Map(entries.map((entry) => [entry.table + entry.id, entry]));

@@ -5,7 +5,7 @@ export interface SyncState {
   pendingCount: number;
   /** Records that the server rejected. They are not retried until they change. */
   failedCount: number;
-  /** The latest upload got no verdict: the phone is offline, or the server is unavailable. */
+  /** The latest upload got no result: the phone is offline, or the server is unavailable. */
   isRetrying: boolean;
   /** When an upload last succeeded since the app started. */
   lastSyncAt: string | null;

@@ -32,7 +32,7 @@ async function requestSyncResults(
   }
 }
 
-/** Uploads as many of `keys` as fit one request, and stores their verdicts. */
+/** Uploads as many of `keys` as fit one request, and stores their results. */
 export async function uploadRecords(
   api: SyncApi,
   records: RecordStore,
