@@ -23,8 +23,9 @@ import { useHomeBanner } from './useHomeBanner';
 export function WearerHome() {
   const state = usePatchState();
   const { patch, recentBoluses, basalEvents } = state;
-  const { stop } = selectBasalStatus(state, useNowMs());
-  const banner = useHomeBanner();
+  const nowMs = useNowMs();
+  const { stop } = selectBasalStatus(state, nowMs);
+  const banner = useHomeBanner(nowMs);
   const hasWarning = useStore(useWearer().alarms.state, ({ warnings }) => warnings.length > 0);
   const areShortcutsPinned = useCanPinFooter();
   const isDeliveryInterrupted = patch ? stop !== null : basalEvents.length > 0;

@@ -6,7 +6,6 @@ import type { PatchState } from '../../lib/patch/types';
 import { formatCount } from '../../lib/units/numbers';
 import { describeSuspension } from '../basal/basalText';
 import { DevicesLockedBanner } from '../devices/DevicesLockedBanner';
-import { useNowMs } from '../hooks/useNowMs';
 import { useAppState, usePermissions, useServices, useWearer } from '../hooks/useServices';
 import {
   describeConnectionLoss,
@@ -20,9 +19,8 @@ import { Banner } from '../ui/Banner';
 import { ActiveBolusBanner } from './ActiveBolusBanner';
 
 /** Returns Home's one banner: the first condition that holds, most urgent first. */
-export function useHomeBanner(): ReactElement | null {
+export function useHomeBanner(nowMs: number): ReactElement | null {
   const state = usePatchState();
-  const nowMs = useNowMs();
   const { areDevicesLocked } = usePermissions();
   const timeOffsetMin = usePatchTimeOffsetMin();
   const sharingBanner = useSharingBanner();
@@ -67,7 +65,10 @@ function useSharingBanner(): ReactElement | null {
   const { account } = useServices();
   const isSignInRequired = useAppState((state) => state.isSignInRequired);
   const isOnline = useAppState((state) => state.isOnline);
-  const { pendingCount, isRetrying } = useStore(useWearer().sync.state);
+  // Null while uploads work, so that Home does not render again for each step of an upload.
+  const backlogCount = useStore(useWearer().sync.state, ({ isRetrying, pendingCount }) =>
+    isOnline && !isRetrying ? null : pendingCount,
+  );
 
   if (isSignInRequired) {
     return (
@@ -80,8 +81,8 @@ function useSharingBanner(): ReactElement | null {
       />
     );
   }
-  if (isOnline && !isRetrying) return null;
-  const backlog = pendingCount > 0 ? ` ${formatCount(pendingCount, 'record')} to upload.` : '';
+  if (backlogCount === null) return null;
+  const backlog = backlogCount > 0 ? ` ${formatCount(backlogCount, 'record')} to upload.` : '';
   return (
     <Banner
       tone="exercise"
