@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName, Tone } from '../../lib/theme/colors';
@@ -19,10 +20,13 @@ interface IconTileProps {
   size?: number;
 }
 
-/** Decorative: the text beside it carries the meaning. */
-export function Icon({ name, color = 'text', size = 22 }: IconProps) {
+/**
+ * Decorative: the text beside it carries the meaning. Memoised, since the tab bar renders two icons
+ * per tab several times in each navigation.
+ */
+export const Icon = memo(function Icon({ name, color = 'text', size = 22 }: IconProps) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});
 
 export function IconTile({ name, tone = 'brand', size = 44 }: IconTileProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
