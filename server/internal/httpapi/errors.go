@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 	"net/http"
 
 	"github.com/labstack/echo/v4"
@@ -42,7 +43,9 @@ var statusByCode = map[api.ProblemCode]int{
 func newErrorHandler(logger *slog.Logger) echo.HTTPErrorHandler {
 	return func(err error, c echo.Context) {
 		refusal := classifyError(err)
-		if refusal.Code == api.ProblemCodeInternal && !errors.Is(err, context.Canceled) {
+		// Clients cancel a read whenever a newer event makes it stale, which is no server fault.
+		isClientGone := errors.Is(err, context.Canceled) || (c.Response().Committed && errors.As(err, new(*net.OpError)))
+		if refusal.Code == api.ProblemCodeInternal && !isClientGone {
 			// The route pattern, not the URL, whose query may hold a code.
 			logger.Error("handle request", "method", c.Request().Method, "route", c.Path(), "error", err)
 		}
